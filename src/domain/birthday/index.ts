@@ -1,0 +1,2 @@
+export * from './nextBirthday';
+export * from './person';

@@ -1,0 +1,4 @@
+export * from './editSchedule';
+export * from './nextDue';
+export { addIntervals, findFixedDate } from './occurrences';
+export * from './schedule';
