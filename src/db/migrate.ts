@@ -1,0 +1,22 @@
+import migrationScripts from './migrations/bundle.json';
+import { runSqlTransaction } from './session';
+import type { SqlConnection } from '../services/databaseStorage/databaseStorage';
+
+export class NewerDatabaseError extends Error {
+  override name = 'NewerDatabaseError';
+}
+
+/** Applies each pending script in its own transaction. `user_version` is the count of applied scripts. */
+export async function migrateDatabase(connection: SqlConnection, scripts: string[] = migrationScripts): Promise<void> {
+  const version = Number((await connection.executeQuery('PRAGMA user_version'))[0]?.[0]);
+  if (version > scripts.length) {
+    throw new NewerDatabaseError(`user_version ${version} exceeds the supported version ${scripts.length}`);
+  }
+  for (const [index, script] of scripts.entries()) {
+    if (index < version) continue;
+    await runSqlTransaction(connection, async () => {
+      await connection.executeScript(script);
+      await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}

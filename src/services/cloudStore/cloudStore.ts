@@ -1,0 +1,1 @@
+export type CloudStore = object;

@@ -1,0 +1,5 @@
+import type { DocumentReader } from './documentReader';
+
+export function createDeviceDocumentReader(): DocumentReader {
+  throw new Error('createDeviceDocumentReader is not implemented');
+}

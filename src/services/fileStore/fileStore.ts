@@ -1,0 +1,10 @@
+/** Files in the app's private directory. `path` is `<directory>/<name>`. Callers encrypt the content. */
+export interface FileStore {
+  hasFile: (path: string) => Promise<boolean>;
+  readFile: (path: string) => Promise<Uint8Array>;
+  /** Writes a temporary file and renames it, so that `path` never holds partial content. */
+  writeFile: (path: string, bytes: Uint8Array) => Promise<void>;
+  /** Does nothing when the file is absent. */
+  deleteFile: (path: string) => Promise<void>;
+  listFileNames: (directory: string) => Promise<string[]>;
+}

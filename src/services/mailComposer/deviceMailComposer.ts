@@ -1,0 +1,5 @@
+import type { MailComposer } from './mailComposer';
+
+export function createDeviceMailComposer(): MailComposer {
+  throw new Error('createDeviceMailComposer is not implemented');
+}

@@ -1,0 +1,5 @@
+import type { SystemAppearance } from './systemAppearance';
+
+export function createDeviceSystemAppearance(): SystemAppearance {
+  throw new Error('createDeviceSystemAppearance is not implemented');
+}
