@@ -1,0 +1,3 @@
+import type { birthdays as english } from '../en/birthdays';
+
+export const birthdays: typeof english = {};

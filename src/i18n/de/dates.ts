@@ -1,0 +1,32 @@
+import type { dates as english } from '../en/dates';
+
+export const dates: typeof english = {
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  yesterday: 'Gestern',
+  inAWeek: 'In einer Woche',
+  inAMonth: 'In einem Monat',
+  days_one: '{{count}} Tag',
+  days_other: '{{count}} Tage',
+  inDays_one: 'in {{count}} Tag',
+  inDays_other: 'in {{count}} Tagen',
+  daysLate_one: '{{count}} Tag zu spät',
+  daysLate_other: '{{count}} Tage zu spät',
+  daysEarly_one: '{{count}} Tag früher',
+  daysEarly_other: '{{count}} Tage früher',
+  daysBefore_one: '{{count}} Tag vorher',
+  daysBefore_other: '{{count}} Tage vorher',
+  ago: {
+    days_one: 'Vor {{count}} Tag',
+    days_other: 'Vor {{count}} Tagen',
+    weeks_one: 'Vor {{count}} Woche',
+    weeks_other: 'Vor {{count}} Wochen',
+    months_one: 'Vor {{count}} Monat',
+    months_other: 'Vor {{count}} Monaten',
+    years_one: 'Vor {{count}} Jahr',
+    years_other: 'Vor {{count}} Jahren',
+  },
+  previousMonth: 'Voriger Monat',
+  nextMonth: 'Nächster Monat',
+  chooseYear: '{{month}}, Jahr wählen',
+};

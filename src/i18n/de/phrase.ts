@@ -1,0 +1,3 @@
+import type { phrase as english } from '../en/phrase';
+
+export const phrase: typeof english = {};

@@ -1,0 +1,3 @@
+import type { trash as english } from '../en/trash';
+
+export const trash: typeof english = {};

@@ -1,0 +1,3 @@
+export type CalendarState = object;
+
+export const INITIAL_CALENDAR_STATE: CalendarState = {};

@@ -1,0 +1,3 @@
+export type SyncState = object;
+
+export const INITIAL_SYNC_STATE: SyncState = {};
