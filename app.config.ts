@@ -1,0 +1,60 @@
+// Lets this file import the TypeScript config plugins.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import german from './locales/de.json';
+import english from './locales/en.json';
+import { APP_GROUP, APP_IDENTIFIER } from './plugins/identifiers';
+
+const usageTexts = english.ios;
+
+const config: ExpoConfig = {
+  name: 'Rondo',
+  slug: 'rondo',
+  version: '1.0.0',
+  scheme: 'rondo',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  locales: { en: english, de: german },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    appleTeamId: process.env.APPLE_TEAM_ID as string | undefined,
+    supportsTablet: true,
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    infoPlist: { ...usageTexts, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    // A restored database would be unreadable, because the Keystore key is not backed up.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: usageTexts.NSFaceIDUsageDescription }],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: usageTexts.NSCameraUsageDescription,
+        photosPermission: usageTexts.NSPhotoLibraryUsageDescription,
+      },
+    ],
+    'expo-font',
+    './plugins/withReminders.ts',
+    './plugins/withCalendar.ts',
+    './plugins/withAttachments.ts',
+    './plugins/withDictation.ts',
+    './plugins/withDocumentReader.ts',
+    './plugins/withSync.ts',
+    './plugins/withWidgets.ts',
+    './plugins/withAppearance.ts',
+  ],
+};
+
+export default config;

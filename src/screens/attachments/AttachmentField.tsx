@@ -1,0 +1,5 @@
+import type { AttachmentDraft } from './useAttachmentDraft';
+
+export function AttachmentField(_props: { attachmentDraft: AttachmentDraft }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttachmentSection(_props: { reminderId: string }): null {
+  return null;
+}

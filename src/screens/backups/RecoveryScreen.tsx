@@ -1,0 +1,3 @@
+export function RecoveryScreen(_props: { error: unknown; onRetry: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BirthdayDetailScreen(): null {
+  return null;
+}

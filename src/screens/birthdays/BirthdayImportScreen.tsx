@@ -1,0 +1,3 @@
+export function BirthdayImportScreen(): null {
+  return null;
+}

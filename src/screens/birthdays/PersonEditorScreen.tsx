@@ -1,0 +1,3 @@
+export function PersonEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CalendarSyncScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContractDetailScreen(): null {
+  return null;
+}

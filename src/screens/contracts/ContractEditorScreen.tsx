@@ -1,0 +1,3 @@
+export function ContractEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CsvScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PausedScreen(): null {
+  return null;
+}

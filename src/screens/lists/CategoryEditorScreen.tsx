@@ -1,0 +1,3 @@
+export function CategoryEditorScreen(): null {
+  return null;
+}

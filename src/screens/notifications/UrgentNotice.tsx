@@ -1,0 +1,3 @@
+export function UrgentNotice(): null {
+  return null;
+}

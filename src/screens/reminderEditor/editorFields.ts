@@ -1,0 +1,13 @@
+import type { DraftErrors, ReminderDraft } from '../../domain/reminder';
+import type { Expansion } from '../../hooks/useExpandedField';
+
+export type EditorField = 'repeat' | 'anchor' | 'date' | 'limits' | 'time' | 'lead' | 'nag' | 'list' | 'category';
+
+/** The props that every part of the editor receives. */
+export interface EditorPartProps {
+  draft: ReminderDraft;
+  errors: DraftErrors;
+  isNew: boolean;
+  onChange: (fields: Partial<ReminderDraft>) => void;
+  getExpansion: (field: EditorField) => Expansion;
+}

@@ -1,0 +1,3 @@
+export function CloudSyncScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JoinListScreen(): null {
+  return null;
+}

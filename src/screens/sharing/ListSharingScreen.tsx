@@ -1,0 +1,3 @@
+export function ListSharingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncBanner(_props: { listId: string | null }): null {
+  return null;
+}

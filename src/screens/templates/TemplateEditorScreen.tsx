@@ -1,0 +1,3 @@
+export function TemplateEditorScreen(): null {
+  return null;
+}

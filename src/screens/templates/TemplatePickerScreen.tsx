@@ -1,0 +1,3 @@
+export function TemplatePickerScreen(): null {
+  return null;
+}

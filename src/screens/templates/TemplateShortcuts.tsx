@@ -1,0 +1,3 @@
+export function TemplateShortcuts(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReminderDraft } from '../../domain/reminder';
+
+export function TemplateSuggestions(_props: { onApply: (fields: Partial<ReminderDraft>) => void }): null {
+  return null;
+}

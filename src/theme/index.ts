@@ -1,0 +1,4 @@
+export type * from './colors';
+export * from './createStyles';
+export * from './ThemeProvider';
+export * from './tokens';
