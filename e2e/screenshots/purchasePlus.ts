@@ -1,0 +1,5 @@
+import type { Page } from 'playwright-core';
+
+export function purchasePlus(page: Page) {
+  return page.evaluate(() => rondoDev.updateSettings({ plusEntitlement: 'lifetime', hasHadPlus: true }));
+}

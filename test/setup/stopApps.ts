@@ -1,0 +1,3 @@
+import { stopTestApps } from '../testApp';
+
+afterEach(stopTestApps);
