@@ -1,17 +1,9 @@
 import * as z from 'zod/mini';
 
+import { actionFields } from './actionFields';
+import { createActionSchema } from './createAction';
 import { getDueDate, type Reminder } from './reminder';
-import { LANGUAGES } from './settings';
 import { localDateSchema } from './valueSchemas';
-
-const actionFields = {
-  /** Equal for two deliveries of one tap. */
-  id: z.string().check(z.minLength(1)),
-  /** Epoch milliseconds. */
-  tappedAt: z.number(),
-  /** The local date of the tap, in the time zone of the tap. */
-  tappedOn: localDateSchema,
-};
 
 const reminderActionSchema = z.object({
   ...actionFields,
@@ -23,18 +15,10 @@ const reminderActionSchema = z.object({
   shownAt: z.number(),
 });
 
-const createActionSchema = z.object({
-  ...actionFields,
-  type: z.literal('create'),
-  text: z.string(),
-  language: z.enum(LANGUAGES),
-});
-
 /** An entry of the action queue, written by notifications, alarms, widgets and the voice assistant. */
 export const queuedActionSchema = z.discriminatedUnion('type', [reminderActionSchema, createActionSchema]);
 
 export type ReminderAction = z.infer<typeof reminderActionSchema>;
-export type CreateAction = z.infer<typeof createActionSchema>;
 export type QueuedAction = z.infer<typeof queuedActionSchema>;
 
 /** A stale action refers to an occurrence that is no longer open. */

@@ -1,4 +1,4 @@
-import type { CreateAction } from '../../domain/queuedAction';
+import type { CreateAction } from '../../domain/createAction';
 import { createEmptyDraft } from '../../domain/reminder';
 import { prepareReminder } from '../reminders/saveReminder';
 import type { Transaction } from '../transaction';
