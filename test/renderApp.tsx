@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { startTestApp, type TestApp, type TestOptions } from './testApp';
 import { App } from '../src/App';
 
@@ -15,6 +16,7 @@ export async function runAndSettle<T>(action: () => T | Promise<T>): Promise<T> 
 
 /** Renders the real screens on a started app. Seed data between `startTestApp` and this call. */
 export async function renderScreens(app: TestApp): Promise<TestApp> {
+  app.services.TimePicker = FakeTimePicker;
   render(<App services={app.services} />);
   await runAndSettle(() => undefined);
   await runAndSettle(app.refresh);

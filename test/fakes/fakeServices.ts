@@ -32,7 +32,6 @@ import {
   type FakeLinks,
   type FakeShareSheet,
 } from './fakeSystemUi';
-import { FakeTimePicker } from './FakeTimePicker';
 import { createFakeWidgetHost, type FakeWidgetHost } from './fakeWidgetHost';
 import { createWebCryptoCipher } from './webCryptoCipher';
 import { createFakeBilling, type FakeBilling } from '../../dev/fakes/fakeBilling';
@@ -114,7 +113,8 @@ export function createFakeServices(clock: FakeClock, databaseStorage: DatabaseSt
     haptics: { playSuccess: () => undefined, playSelection: () => undefined },
     localeSource: { locale: BRITISH_LOCALE, getLocale: () => services.localeSource.locale },
     logger: { entries: [], logError: (operation, error) => void services.logger.entries.push({ operation, error }) },
-    TimePicker: FakeTimePicker,
+    // Replaced where screens are rendered, so that tests without screens do not load React Native.
+    TimePicker: () => null,
   };
   return services;
 }
