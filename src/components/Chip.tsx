@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout, radius, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,7 @@ export interface ChipProps {
   /** The surface that the chip lies on. */
   surface?: 'page' | 'canvas';
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip(props: ChipProps): ReactElement {
@@ -29,7 +30,7 @@ export function Chip(props: ChipProps): ReactElement {
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-label={props.accessibilityLabel ?? label}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, props.style]}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.button : idleColor }]}>
         {icon && <Icon name={icon} size={17} color={labelColor} />}

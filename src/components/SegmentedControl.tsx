@@ -6,7 +6,7 @@ import type { ChoiceProps } from './ChipGroup';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-/** A single choice among two to four short options. */
+/** A single choice among a few short options. The segments wrap when they do not fit. */
 export function SegmentedControl<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
   const styles = useStyles();
   return (
@@ -18,7 +18,7 @@ export function SegmentedControl<T>({ label, options, value, onChange }: ChoiceP
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            aria-label={option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
@@ -35,9 +35,15 @@ export function SegmentedControl<T>({ label, options, value, onChange }: ChoiceP
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control + 2, backgroundColor: colors.inset },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: layout.touchTarget, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm, borderRadius: radius.control - 1 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control + 2, backgroundColor: colors.inset },
+  target: { flexGrow: 1, maxWidth: '100%', minHeight: layout.touchTarget, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control - 1,
+  },
   selected: { backgroundColor: colors.button },
   label: { textAlign: 'center' },
 }));

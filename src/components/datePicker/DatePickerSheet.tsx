@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { addDays, addMonths, getDateParts, getMonthStart, type LocalDate } from '../../domain/localDate';
 import { useToday } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { layout, spacing } from '../../theme';
 import { Chip } from '../Chip';
-import { ChipRow } from '../ChipGroup';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Pressable } from '../Pressable';
@@ -78,7 +78,12 @@ export function DatePickerSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <ChipRow>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.shortcuts}
+        contentContainerStyle={styles.shortcutRow}
+      >
         {clearAction && (
           <Chip label={clearAction.label} isSelected={value === null} onPress={() => closeAfter(clearAction.onPress)} />
         )}
@@ -90,7 +95,7 @@ export function DatePickerSheet({
             onPress={() => closeAfter(() => onSelect(date))}
           />
         ))}
-      </ChipRow>
+      </ScrollView>
       <View style={styles.pager}>
         <Pressable
           aria-label={t('dates.chooseYear', { month: monthLabel })}
@@ -131,6 +136,8 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
+  shortcuts: { marginHorizontal: -layout.screenMargin },
+  shortcutRow: { gap: spacing.md, paddingHorizontal: layout.screenMargin },
   pager: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs, marginRight: -spacing.md },
   month: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: layout.touchTarget },
   monthLabel: { flexShrink: 1 },

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { MAX_LEAD_DAYS } from '../../domain/reminder';
 import type { Expansion } from '../../hooks/useExpandedField';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { ChipGroup } from '../ChipGroup';
 import { FieldRow } from '../FieldRow';
 import type { IconName } from '../Icon';
+import { SegmentedControl } from '../SegmentedControl';
 import { Stepper } from '../Stepper';
 
 const PRESET_DAYS = [0, 1, 2, 7, 14];
@@ -33,7 +33,7 @@ export function LeadDaysField({
   }));
   return (
     <FieldRow icon={icon} label={label} value={description} isValueMuted={value === 0} {...expansion}>
-      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
+      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
       <Stepper
         label={label}
         description={description}

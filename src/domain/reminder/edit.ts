@@ -14,11 +14,12 @@ function hasSameRecurrence(first: Schedule, second: Schedule): boolean {
   return isDeepEqual({ ...first, ...limits }, { ...second, ...limits });
 }
 
-type ScheduleFields = Pick<Reminder, 'schedule' | 'nextDue' | 'movedFrom'>;
+export type ScheduleFields = Pick<Reminder, 'schedule' | 'nextDue' | 'movedFrom'>;
 
-function applyScheduleEdit(reminder: Reminder, editedSchedule: Schedule): ScheduleFields {
+/** Returns the schedule and the due date that saving `editedSchedule` stores. `reminder` is absent for a new one. */
+export function resolveSchedule(reminder: Reminder | undefined, editedSchedule: Schedule): ScheduleFields {
   const pendingDate = editedSchedule.anchorDate;
-  if (!hasSameRecurrence(editedSchedule, getEditDraft(reminder).schedule)) {
+  if (!reminder || !hasSameRecurrence(editedSchedule, getEditDraft(reminder).schedule)) {
     return { schedule: editedSchedule, nextDue: computeFirstDue(editedSchedule) ?? pendingDate, movedFrom: null };
   }
   // The stored anchor is kept: a monthly series from the 31st that is pending on 28 February returns to the 31st.
@@ -31,7 +32,7 @@ function applyScheduleEdit(reminder: Reminder, editedSchedule: Schedule): Schedu
 /** Applies a valid `draft` that originated from `getEditDraft`. A date or time edit clears the snooze. */
 export function applyDraft(reminder: Reminder, draft: ReminderDraft): Reminder {
   const fields = normalizeDraft(draft);
-  const edited = { ...reminder, ...fields, ...applyScheduleEdit(reminder, fields.schedule) };
+  const edited = { ...reminder, ...fields, ...resolveSchedule(reminder, fields.schedule) };
   const hasSameTiming = edited.nextDue === reminder.nextDue && edited.notifyTime === reminder.notifyTime;
   return hasSameTiming ? edited : { ...edited, snoozedUntil: null };
 }

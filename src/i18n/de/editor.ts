@@ -14,6 +14,8 @@ export const editor: typeof english = {
     firstDue: 'Zuerst fällig am',
     nextDue: 'Wieder fällig am',
   },
+  timePassed:
+    '{{time}} ist vorbei, daher kommt heute keine Mitteilung. Wähle dafür eine spätere Zeit oder einen anderen Tag.',
   notSaved: 'Noch nicht gesichert. Prüfe das markierte Feld.',
   when: 'Wann',
   repeat: 'Wiederholen',

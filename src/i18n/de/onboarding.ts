@@ -13,7 +13,7 @@ export const onboarding: typeof english = {
     privacyHint: 'Kein Konto, kein Tracking. Verschlüsselt auf diesem Gerät.',
   },
   permission: {
-    title: 'Lass dich von Rondo erinnern',
+    title: 'Am richtigen Tag erinnert werden',
     message: 'Hake direkt in der Mitteilung ab oder lass dich morgen wieder erinnern.',
     action: 'Mitteilungen erlauben',
   },

@@ -12,6 +12,7 @@ export const editor = {
     firstDue: 'First due',
     nextDue: 'Next due',
   },
+  timePassed: '{{time}} has passed, so there is no notification today. Pick a later time or day to get one.',
   notSaved: 'Not saved yet. Check the marked field.',
   when: 'When',
   repeat: 'Repeat',

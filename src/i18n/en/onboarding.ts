@@ -11,7 +11,7 @@ export const onboarding = {
     privacyHint: 'No account, no tracking. Encrypted on this device.',
   },
   permission: {
-    title: 'Let Rondo remind you',
+    title: 'Get reminded on the right day',
     message: 'Tick a reminder off or put it off until tomorrow, straight from the notification.',
     action: 'Allow notifications',
   },

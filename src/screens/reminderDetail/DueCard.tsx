@@ -18,6 +18,11 @@ const RING_STROKE_WIDTH = 9;
 /** The text inside the ring cannot grow with the system text size; the card repeats the date at full size. */
 const RING_FONT_SCALE = 1.1;
 
+/** Lets a long date wrap after its weekday and not between the day and the month. */
+function joinDayAndMonth(dateText: string): string {
+  return dateText.replace(/(\d\.?) (?=\D)/, '$1\u00A0');
+}
+
 function Countdown({ daysLeft }: { daysLeft: number }): ReactElement {
   const { t } = useLocalizer();
   const count = Math.abs(daysLeft);
@@ -55,7 +60,7 @@ export function DueCard({ reminder }: { reminder: Reminder }): ReactElement {
           progress: computeProgress(reminder, nextDue, today),
           center: <Countdown daysLeft={daysLeft} />,
           label: t(daysLeft < 0 ? 'detail.wasDue' : 'detail.nextDue'),
-          title: formatDate(nextDue, 'weekdayDayMonth', today),
+          title: joinDayAndMonth(formatDate(nextDue, 'weekdayDayMonth', today)),
           caption: scheduleText,
         }
       : {

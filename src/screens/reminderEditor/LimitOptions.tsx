@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ScheduleOptionsProps } from './RepeatOptions';
 import { Chip } from '../../components/Chip';
@@ -39,6 +40,7 @@ export function LimitOptions({ schedule, onChange }: ScheduleOptionsProps): Reac
             accessibilityLabel={getMonthName(localizer, month)}
             isSelected={activeMonths.includes(month)}
             onPress={() => toggleMonth(month)}
+            style={styles.month}
           />
         ))}
       </ChipRow>
@@ -55,3 +57,7 @@ export function LimitOptions({ schedule, onChange }: ScheduleOptionsProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  month: { flexGrow: 1, minWidth: '22%' },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { EditorField } from './editorFields';
 import { NotificationSection } from './NotificationSection';
+import { PassedTimeHint } from './PassedTimeHint';
 import { SummarySentence } from './SummarySentence';
 import { useReminderEditor } from './useReminderEditor';
 import { WhenSection } from './WhenSection';
@@ -20,11 +21,11 @@ import { TemplateSuggestions } from '../templates/TemplateSuggestions';
 
 export function ReminderEditorScreen(props: ScreenProps<'ReminderEditor'>): ReactElement {
   const { t } = useLocalizer();
-  const { draft, errors, attachmentDraft, isSaving, changeDraft, saveDraft } = useReminderEditor(props);
+  const { draft, preview, errors, attachmentDraft, isSaving, changeDraft, saveDraft } = useReminderEditor(props);
   const getExpansion = useExpandedField<EditorField>();
   const { reminderId, initialFields } = props.route.params ?? {};
   const isNew = !reminderId;
-  const partProps = { draft, errors, isNew, onChange: changeDraft, getExpansion };
+  const partProps = { draft, preview, errors, isNew, onChange: changeDraft, getExpansion };
 
   return (
     <EditorScreen isSaving={isSaving} onSave={saveDraft}>
@@ -40,6 +41,7 @@ export function ReminderEditorScreen(props: ScreenProps<'ReminderEditor'>): Reac
       {isNew && draft.title === '' && <TemplateSuggestions onApply={changeDraft} />}
       <PhraseSuggestion draft={draft} onApply={changeDraft} />
       <SummarySentence {...partProps} />
+      <PassedTimeHint {...partProps} />
       <WhenSection {...partProps} />
       <NotificationSection {...partProps} />
       <Section title={t('editor.details')}>

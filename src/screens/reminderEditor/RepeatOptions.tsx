@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ChipGroup } from '../../components/ChipGroup';
 import { SwitchRow } from '../../components/FieldRow';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stepper } from '../../components/Stepper';
-import { Text } from '../../components/Text';
 import { isWeekdaySchedule, MAX_INTERVAL, NTH_VALUES, SCHEDULE_TYPES, type Schedule } from '../../domain/schedule';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { getWeekdayName, listWeekdays } from '../../i18n/describeDate';
@@ -25,18 +25,15 @@ function WeekdayOptions({ schedule, onChange }: ScheduleOptionsProps): ReactElem
   }));
   return (
     <>
-      <Text variant="label" color="textSecondary">
-        {t('editor.weekday')}
-      </Text>
       {schedule.scheduleType === 'nthWeekdayOfMonth' && (
-        <ChipGroup
+        <SegmentedControl
           label={t('editor.weekOfMonth')}
           options={nthOptions}
           value={schedule.nth}
           onChange={(nth) => onChange({ nth })}
         />
       )}
-      <ChipGroup
+      <SegmentedControl
         label={t('editor.weekday')}
         options={weekdayOptions}
         value={schedule.weekday}

@@ -3,7 +3,7 @@ import { Trans } from 'react-i18next';
 
 import type { EditorPartProps } from './editorFields';
 import { Text } from '../../components/Text';
-import { computeFirstDue, hasAnchorModeChoice, type Schedule } from '../../domain/schedule';
+import { hasAnchorModeChoice, type Schedule } from '../../domain/schedule';
 import { useToday } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { describeRepeatPhrase } from '../../i18n/describeSchedule';
@@ -25,7 +25,7 @@ function getSentenceKey(schedule: Schedule): 'once' | 'plain' | Schedule['anchor
 }
 
 /** Restates the schedule as a sentence. Tapping a value opens its field. */
-export function SummarySentence({ draft, isNew, getExpansion }: EditorPartProps): ReactElement {
+export function SummarySentence({ draft, preview, isNew, getExpansion }: EditorPartProps): ReactElement {
   const styles = useStyles();
   const localizer = useLocalizer();
   const { t, formatDate, formatTime } = localizer;
@@ -34,7 +34,7 @@ export function SummarySentence({ draft, isNew, getExpansion }: EditorPartProps)
 
   const values = {
     repeat: describeRepeatPhrase(localizer, schedule),
-    date: formatDate(computeFirstDue(schedule) ?? schedule.anchorDate, 'dayMonth', today),
+    date: formatDate(preview.nextDue, 'dayMonth', today),
     time: formatTime(draft.notifyTime),
     dueLabel: t(isNew ? 'editor.sentence.firstDue' : 'editor.sentence.nextDue'),
   };

@@ -8,11 +8,12 @@ import { FieldRow } from '../../components/FieldRow';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import type { LocalDate } from '../../domain/localDate';
+import type { ScheduleFields } from '../../domain/reminder';
 import {
   ANCHOR_MODES,
   changeFirstDate,
   changeSchedule,
-  computeFirstDue,
   hasAnchorModeChoice,
   isFixedSchedule,
   listUpcomingDates,
@@ -25,14 +26,18 @@ import type { Localizer } from '../../i18n/localizer';
 
 const PREVIEW_DATE_COUNT = 3;
 
-function describePreview({ t, formatDate }: Localizer, schedule: Schedule, today: string): string | undefined {
-  const dates = listUpcomingDates(schedule, computeFirstDue(schedule), PREVIEW_DATE_COUNT);
-  if (schedule.scheduleType === 'once' || dates.length === 0) return undefined;
+function describePreview(
+  { t, formatDate }: Localizer,
+  { schedule, nextDue }: ScheduleFields,
+  today: LocalDate,
+): string | undefined {
+  const dates = listUpcomingDates(schedule, nextDue, PREVIEW_DATE_COUNT);
+  if (schedule.scheduleType === 'once') return undefined;
   const dateList = dates.map((date) => formatDate(date, 'dayMonth', today)).join(', ');
   return t(isFixedSchedule(schedule) ? 'editor.previewFixed' : 'editor.previewCompletion', { dates: dateList });
 }
 
-export function WhenSection({ draft, errors, isNew, onChange, getExpansion }: EditorPartProps): ReactElement {
+export function WhenSection({ draft, preview, errors, isNew, onChange, getExpansion }: EditorPartProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const today = useToday();
@@ -49,7 +54,7 @@ export function WhenSection({ draft, errors, isNew, onChange, getExpansion }: Ed
         icon="repeat-outline"
         label={t('editor.repeat')}
         value={describeRepeat(localizer, schedule)}
-        footnote={describePreview(localizer, schedule, today)}
+        footnote={errors.schedule ? undefined : describePreview(localizer, preview, today)}
         {...getExpansion('repeat')}
       >
         <RepeatOptions schedule={schedule} onChange={patchSchedule} />
@@ -74,7 +79,7 @@ export function WhenSection({ draft, errors, isNew, onChange, getExpansion }: Ed
       )}
       <DateField
         label={isRecurring ? recurringDateLabel : t('editor.date')}
-        value={computeFirstDue(schedule) ?? schedule.anchorDate}
+        value={preview.nextDue}
         onSelect={(date) => onChange({ schedule: changeFirstDate(schedule, date) })}
         {...getExpansion('date')}
       />

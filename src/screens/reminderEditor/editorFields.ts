@@ -1,4 +1,4 @@
-import type { DraftErrors, ReminderDraft } from '../../domain/reminder';
+import type { DraftErrors, ReminderDraft, ScheduleFields } from '../../domain/reminder';
 import type { Expansion } from '../../hooks/useExpandedField';
 
 export type EditorField = 'repeat' | 'anchor' | 'date' | 'limits' | 'time' | 'lead' | 'nag' | 'list' | 'category';
@@ -6,6 +6,8 @@ export type EditorField = 'repeat' | 'anchor' | 'date' | 'limits' | 'time' | 'le
 /** The props that every part of the editor receives. */
 export interface EditorPartProps {
   draft: ReminderDraft;
+  /** What saving `draft` would store. */
+  preview: ScheduleFields;
   errors: DraftErrors;
   isNew: boolean;
   onChange: (fields: Partial<ReminderDraft>) => void;

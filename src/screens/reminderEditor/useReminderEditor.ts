@@ -1,15 +1,18 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { createReminder, editReminder } from '../../commands/reminders/saveReminder';
 import { isDeepEqual } from '../../domain/difference';
 import {
   createEmptyDraft,
   getEditDraft,
+  resolveSchedule,
+  type ScheduleFields,
   validateDraft,
   type DraftErrors,
   type ReminderDraft,
 } from '../../domain/reminder';
-import { useAppContext } from '../../hooks/useAppState';
+import { useAppContext, useToday } from '../../hooks/useAppState';
 import { useCommand } from '../../hooks/useCommand';
 import { useEditorSave } from '../../hooks/useEditorSave';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -19,6 +22,7 @@ import { useAttachmentDraft, type AttachmentDraft } from '../attachments/useAtta
 
 interface ReminderEditor {
   draft: ReminderDraft;
+  preview: ScheduleFields;
   /** A missing title is reported only after the first attempt to save. */
   errors: DraftErrors;
   attachmentDraft: AttachmentDraft;
@@ -32,11 +36,11 @@ export function useReminderEditor({ route, navigation }: ScreenProps<'ReminderEd
   const { t } = useLocalizer();
   const { runCommand } = useCommand();
   const showToast = useShowToast();
-  const [initialDraft] = useState(() => {
-    const { reminders, today } = context.store.getState();
-    const reminder = reminders.get(route.params?.reminderId ?? '');
-    return reminder ? getEditDraft(reminder) : { ...createEmptyDraft(today), ...route.params?.initialFields };
-  });
+  const today = useToday();
+  const [initialReminder] = useState(() => context.store.getState().reminders.get(route.params?.reminderId ?? ''));
+  const [initialDraft] = useState(() =>
+    initialReminder ? getEditDraft(initialReminder) : { ...createEmptyDraft(today), ...route.params?.initialFields },
+  );
   const [draft, setDraft] = useState(initialDraft);
   // Also set after a new reminder is stored, so that a retry for failed attachments creates no duplicate.
   const [savedId, setSavedId] = useState(route.params?.reminderId);
@@ -61,6 +65,7 @@ export function useReminderEditor({ route, navigation }: ScreenProps<'ReminderEd
   }
 
   function saveDraft(): void {
+    Keyboard.dismiss();
     setHasAttemptedSave(true);
     if (Object.keys(errors).length === 0) runSave(saveAndLeave);
     else showToast({ message: t('editor.notSaved'), isError: true });
@@ -68,6 +73,7 @@ export function useReminderEditor({ route, navigation }: ScreenProps<'ReminderEd
 
   return {
     draft,
+    preview: resolveSchedule(initialReminder, draft.schedule),
     errors: errors.title === 'titleMissing' && !hasAttemptedSave ? { ...errors, title: undefined } : errors,
     attachmentDraft,
     isSaving,
