@@ -16,19 +16,24 @@ export interface AgendaEntry {
 
 export type Agenda = Record<AgendaSection, AgendaEntry[]>;
 
-function isNear({ kind, leadDays, person }: Reminder, dueDate: LocalDate, today: LocalDate): boolean {
-  if (kind === 'task') return true;
-  return dueDate <= addDays(today, Math.max(NEAR_DAYS[kind], leadDays, person?.giftLeadDays ?? 0));
+/** Returns the date on which a birthday or contract deadline joins the agenda; `null` for a task, which is always on it. */
+export function getFirstAgendaDate({ kind, leadDays, person }: Reminder, dueDate: LocalDate): LocalDate | null {
+  if (kind === 'task') return null;
+  return addDays(dueDate, -Math.max(NEAR_DAYS[kind], leadDays, person?.giftLeadDays ?? 0));
 }
 
-function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
+function isNear(reminder: Reminder, dueDate: LocalDate, today: LocalDate): boolean {
+  return (getFirstAgendaDate(reminder, dueDate) ?? today) <= today;
+}
+
+export function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
   if (first.listedDate !== second.listedDate) return first.listedDate < second.listedDate ? -1 : 1;
   const { notifyTime, createdAt, id } = first.reminder;
   if (notifyTime !== second.reminder.notifyTime) return notifyTime < second.reminder.notifyTime ? -1 : 1;
   return createdAt - second.reminder.createdAt || (id < second.reminder.id ? -1 : 1);
 }
 
-function createEntry(reminder: Reminder, dueDate: LocalDate, today: LocalDate): AgendaEntry {
+export function createEntry(reminder: Reminder, dueDate: LocalDate, today: LocalDate): AgendaEntry {
   return { reminder, dueDate, listedDate: getActiveSnooze(reminder, today) ?? dueDate };
 }
 
