@@ -10,6 +10,12 @@ export function createFakeLifecycle(): FakeLifecycle {
   const stateChanges = createEmitter<LifecycleState>();
   let currentState: LifecycleState = 'active';
   let backListeners: (() => void)[] = [];
+
+  function setState(state: LifecycleState): void {
+    currentState = state;
+    stateChanges.emit(state);
+  }
+
   return {
     getState: () => currentState,
     subscribe: stateChanges.subscribe,
@@ -17,10 +23,8 @@ export function createFakeLifecycle(): FakeLifecycle {
       backListeners.push(listener);
       return () => (backListeners = backListeners.filter((other) => other !== listener));
     },
-    setState(state) {
-      currentState = state;
-      stateChanges.emit(state);
-    },
+    moveToBackground: () => setState('background'),
+    setState,
     pressBack: () => backListeners.at(-1)?.(),
   };
 }

@@ -1,7 +1,18 @@
-import type { PrivacyCover } from '../../src/services/privacyCover/privacyCover';
+import { createEmitter } from '../../src/services/emitter';
+import type { CoverOptions, PrivacyCover } from '../../src/services/privacyCover/privacyCover';
 
-export type FakePrivacyCover = PrivacyCover;
+export interface FakePrivacyCover extends PrivacyCover {
+  options: CoverOptions | null;
+  tapCover: () => void;
+}
 
 export function createFakePrivacyCover(): FakePrivacyCover {
-  return {};
+  const taps = createEmitter();
+  const cover: FakePrivacyCover = {
+    options: null,
+    tapCover: taps.emit,
+    configureCover: async (options) => void (cover.options = options),
+    subscribeToUnlockRequests: taps.subscribe,
+  };
+  return cover;
 }

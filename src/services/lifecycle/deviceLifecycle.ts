@@ -20,5 +20,6 @@ export function createDeviceLifecycle(): Lifecycle {
       });
       return () => subscription.remove();
     },
+    moveToBackground: () => BackHandler.exitApp(),
   };
 }

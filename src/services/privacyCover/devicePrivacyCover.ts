@@ -1,5 +1,23 @@
+import { requireNativeModule } from 'expo';
+
 import type { PrivacyCover } from './privacyCover';
 
+interface RondoPrivacyModule {
+  configureCover: (isEnabled: boolean, isLocked: boolean, unlockLabel: string) => Promise<void>;
+  addListener: (eventName: 'onUnlockRequest', listener: () => void) => { remove: () => void };
+}
+
+function getModule(): RondoPrivacyModule {
+  return requireNativeModule<RondoPrivacyModule>('RondoPrivacy');
+}
+
 export function createDevicePrivacyCover(): PrivacyCover {
-  throw new Error('createDevicePrivacyCover is not implemented');
+  return {
+    configureCover: async ({ isEnabled, isLocked, unlockLabel }) =>
+      getModule().configureCover(isEnabled, isLocked, unlockLabel),
+    subscribeToUnlockRequests(listener) {
+      const subscription = getModule().addListener('onUnlockRequest', listener);
+      return () => subscription.remove();
+    },
+  };
 }
