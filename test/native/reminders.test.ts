@@ -1,0 +1,5 @@
+import { readInfoPlist } from './prebuild';
+
+it('generates the iOS project', () => {
+  expect(readInfoPlist().CFBundleDisplayName).toBe('Rondo');
+});
