@@ -40,13 +40,14 @@ export function createEntry(reminder: Reminder, dueDate: LocalDate, today: Local
 function groupEntries(entries: AgendaEntry[], today: LocalDate): Agenda {
   const agenda: Agenda = { overdue: [], today: [], next7Days: [], later: [], inactive: [] };
   const weekEnd = addDays(today, 7);
-  for (const entry of entries.sort(compareEntries)) {
+  for (const entry of entries) {
     if (!isOpen(entry.reminder, today)) agenda.inactive.push(entry);
     else if (entry.listedDate < today) agenda.overdue.push(entry);
     else if (entry.listedDate === today) agenda.today.push(entry);
     else if (entry.listedDate <= weekEnd) agenda.next7Days.push(entry);
     else agenda.later.push(entry);
   }
+  for (const section of AGENDA_SECTIONS) agenda[section].sort(compareEntries);
   return agenda;
 }
 

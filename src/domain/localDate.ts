@@ -1,6 +1,8 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
 
+import { memoize } from './memoize';
+
 /** A calendar date as `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
 
@@ -37,15 +39,17 @@ export function getDateParts(date: LocalDate): DateParts {
   return { year: +date.slice(0, 4), month: +date.slice(5, 7), day: +date.slice(8, 10) };
 }
 
-/** Returns the instant of midnight UTC on `date`. Date arithmetic runs in UTC, which has no DST. */
-export function getUtcMidnight(date: LocalDate): Instant {
+// Date arithmetic runs in UTC, which has no DST. The two conversions are cached because `Date` is slow on Hermes.
+
+export const getUtcMidnight = memoize((date: LocalDate): Instant => {
   const { year, month, day } = getDateParts(date);
   return Date.UTC(year, month - 1, day);
-}
+});
 
-function getUtcDate(value: Date): LocalDate {
+const getUtcDate = memoize((utcMidnight: Instant): LocalDate => {
+  const value = new Date(utcMidnight);
   return createDate(value.getUTCFullYear(), value.getUTCMonth() + 1, value.getUTCDate());
-}
+});
 
 /** Accepts an existing calendar date with a four-digit year. */
 export function isLocalDate(value: string): boolean {
@@ -57,12 +61,12 @@ export function isLocalTime(value: string): boolean {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return getUtcDate(new Date(getUtcMidnight(date) + dayCount * MILLISECONDS_PER_DAY));
+  return getUtcDate(getUtcMidnight(date) + dayCount * MILLISECONDS_PER_DAY);
 }
 
 /** Clamps the day to the target month: 31 January plus one month is the last day of February. */
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  return getUtcDate(addCalendarMonths(new UTCDateMini(getUtcMidnight(date)), monthCount));
+  return getUtcDate(addCalendarMonths(new UTCDateMini(getUtcMidnight(date)), monthCount).getTime());
 }
 
 /** The result is negative when `end` precedes `start`. */
@@ -92,7 +96,7 @@ export function getMonthStart(date: LocalDate): LocalDate {
 
 export function getMonthEnd(date: LocalDate): LocalDate {
   const { year, month } = getDateParts(date);
-  return getUtcDate(new Date(Date.UTC(year, month, 0)));
+  return getUtcDate(Date.UTC(year, month, 0));
 }
 
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
