@@ -10,7 +10,7 @@ import { ClockPanel } from './panel/ClockPanel';
 import { DataPanel } from './panel/DataPanel';
 import { DictationPanel } from './panel/DictationPanel';
 import { DocumentPanel } from './panel/DocumentPanel';
-import { LockPanel } from './panel/LockPanel';
+import { AuthenticationPrompt, LockPanel } from './panel/LockPanel';
 import { NotificationBanner, NotificationPanel } from './panel/NotificationPanel';
 import { StoragePanel } from './panel/StoragePanel';
 import { SyncPanel } from './panel/SyncPanel';
@@ -38,6 +38,7 @@ export function DevShell({ environment }: { environment: DevEnvironment }): Reac
         <App services={environment.services} />
         <NotificationBanner environment={environment} />
         <DialogOverlay />
+        <AuthenticationPrompt environment={environment} />
       </main>
       <aside className="dev-panel" aria-label="Control panel">
         {PANELS.map((Panel, index) => (
