@@ -16,6 +16,8 @@ function createPickResult(file: File): PickResult {
       sizeBytes: file.size,
       uri,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      readRange: async (offset, byteCount) =>
+        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
       discardFile: async () => URL.revokeObjectURL(uri),
     },
   };
@@ -30,7 +32,11 @@ function pickFile(mimeTypes: string[]): Promise<PickResult> {
   });
 }
 
-const browserFilePicker: FilePicker = { pickDocument: pickFile, pickPhoto: () => pickFile(['image/*']) };
+const browserFilePicker: FilePicker = {
+  pickDocument: pickFile,
+  pickPhoto: () => pickFile(['image/*']),
+  deleteAbandonedFiles: async () => undefined,
+};
 
 /** Keeps the files in Cache Storage, which survives a reload and replaces an entry atomically. */
 function createBrowserFileStore(): FileStore {
@@ -67,6 +73,10 @@ export function createBrowserFileServices(fakes: FakeServices): Partial<Services
       async shareFile(file) {
         await fakes.shareSheet.shareFile(file);
         downloadFile(file);
+      },
+      async shareStreamedFile(file) {
+        await fakes.shareSheet.shareStreamedFile(file);
+        fakes.shareSheet.sharedFiles.slice(-1).forEach(downloadFile);
       },
     },
   };

@@ -1,3 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
 import type { Confirmation, Dialogs } from '../../src/services/dialogs/dialogs';
 import { createEmitter } from '../../src/services/emitter';
 import type { FilePicker, PickResult } from '../../src/services/filePicker/filePicker';
@@ -47,6 +49,12 @@ export function createFakeShareSheet(): FakeShareSheet {
     sharedTexts: [],
     copiedTexts: [],
     shareFile: async (file) => void shareSheet.sharedFiles.push(file),
+    async shareStreamedFile({ name, mimeType, writeContent }) {
+      const parts: Uint8Array[] = [];
+      await writeContent((bytes) => parts.push(bytes));
+      await shareSheet.shareFile({ name, mimeType, bytes: concatBytes(...parts) });
+    },
+    deleteExpiredFiles: async () => undefined,
     shareText: async (text) => void shareSheet.sharedTexts.push(text),
     copyText: async (text) => void shareSheet.copiedTexts.push(text),
   };
@@ -68,6 +76,7 @@ export function createFakeFilePicker(): FakeFilePicker {
         sizeBytes: bytes.length,
         uri: `file:///picked/${name}`,
         readBytes: async () => bytes,
+        readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
         discardFile,
       },
     };
@@ -78,6 +87,7 @@ export function createFakeFilePicker(): FakeFilePicker {
     temporaryFiles: new Set(),
     pickDocument: pickFile,
     pickPhoto: pickFile,
+    deleteAbandonedFiles: async () => picker.temporaryFiles.clear(),
   };
   return picker;
 }

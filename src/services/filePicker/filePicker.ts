@@ -5,6 +5,8 @@ export interface PickedFile {
   sizeBytes: number;
   uri: string;
   readBytes: () => Promise<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes at the end of the file. */
+  readRange: (offset: number, byteCount: number) => Promise<Uint8Array>;
   discardFile: () => Promise<void>;
 }
 
@@ -13,4 +15,6 @@ export type PickResult = { status: 'picked'; file: PickedFile } | { status: 'can
 export interface FilePicker {
   pickDocument: (mimeTypes: string[]) => Promise<PickResult>;
   pickPhoto: (source: 'camera' | 'library') => Promise<PickResult>;
+  /** Deletes the copies that an earlier process left behind. Does nothing once this process has opened a picker. */
+  deleteAbandonedFiles: () => Promise<void>;
 }
