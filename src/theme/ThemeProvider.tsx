@@ -1,16 +1,21 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import type { Colors } from './colors';
-import { getColors, type ColorScheme } from './palettes';
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
+import type { Colors, ColorScheme } from './colors';
+import { getColors } from './palettes';
+import { DEFAULT_SETTINGS, type ColorTheme, type Settings } from '../domain/settings';
 
 export interface Theme {
   colors: Colors;
   colorScheme: ColorScheme;
+  colorTheme: ColorTheme;
 }
 
-const ThemeContext = createContext<Theme>({ colors: getColors(DEFAULT_SETTINGS, 'light'), colorScheme: 'light' });
+const ThemeContext = createContext<Theme>({
+  colors: getColors(DEFAULT_SETTINGS, 'light'),
+  colorScheme: 'light',
+  colorTheme: DEFAULT_SETTINGS.colorTheme,
+});
 
 interface ThemeProviderProps {
   settings: Pick<Settings, 'themeMode' | 'colorTheme' | 'trueBlack'>;
@@ -21,7 +26,8 @@ export function ThemeProvider({ settings, children }: ThemeProviderProps): React
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = settings.themeMode === 'system' ? systemScheme : settings.themeMode;
   const colors = getColors(settings, colorScheme);
-  const theme = useMemo(() => ({ colors, colorScheme }), [colors, colorScheme]);
+  const { colorTheme } = settings;
+  const theme = useMemo(() => ({ colors, colorScheme, colorTheme }), [colors, colorScheme, colorTheme]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

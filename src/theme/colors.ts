@@ -1,5 +1,7 @@
 import type { LabelColor } from '../domain/list';
 
+export type ColorScheme = 'light' | 'dark';
+
 /** A tinted surface with the text colour that is legible on it. */
 export interface Tone {
   background: string;

@@ -1,116 +1,74 @@
-import type { Colors } from './colors';
+import type { Colors, ColorScheme } from './colors';
+import { LABEL_COLORS, LABEL_TONES } from './labelColors';
+import { THEMES } from './themes';
 import type { Settings } from '../domain/settings';
 
-export type ColorScheme = 'light' | 'dark';
+export type { ColorScheme };
 export type ThemeChoice = Pick<Settings, 'colorTheme' | 'trueBlack'>;
 
-const LIGHT: Colors = {
-  page: '#ECF1EF',
-  card: '#FFFFFF',
-  canvas: '#FFFFFF',
-  inset: '#F1F5F3',
-  text: '#10201B',
-  textSecondary: '#4A5A54',
-  title: '#10201B',
-  separator: '#DCE4E0',
-  outline: '#76867F',
-  brand: '#3DDBA5',
-  onBrand: '#10201B',
-  ring: '#0B8560',
-  button: '#10201B',
-  onButton: '#FFFFFF',
-  buttonIcon: '#3DDBA5',
-  danger: '#B81E0C',
-  inverse: '#10201B',
-  onInverse: '#F1F6F3',
-  inverseAccent: '#3DDBA5',
-  switchThumb: '#FFFFFF',
-  scrim: '#0D141266',
-  shadow: '#0D141233',
-  tones: {
-    brand: { background: '#C9F4E3', text: '#07503A' },
-    overdue: { background: '#FFE0D6', text: '#8A2A0E' },
-    today: { background: '#C9F4E3', text: '#10201B' },
-    next7Days: { background: '#DCE6FF', text: '#1C3A8F' },
-    later: { background: '#DDE5E1', text: '#10201B' },
-    warning: { background: '#FFEBC0', text: '#664200' },
-    green: { background: '#C9F4E3', text: '#07503A' },
-    blue: { background: '#DCE6FF', text: '#1C3A8F' },
-    violet: { background: '#E9E0FF', text: '#4A2A9C' },
-    pink: { background: '#FFDDEA', text: '#861448' },
-    red: { background: '#FFE0D6', text: '#8A2A0E' },
-    orange: { background: '#FFE3C7', text: '#7A3A00' },
-    amber: { background: '#FFEBC0', text: '#664200' },
-    teal: { background: '#CDF0F4', text: '#064E57' },
-    gray: { background: '#E2E6E5', text: '#333D39' },
-  },
-  labels: {
-    green: '#0E9A6E',
-    blue: '#4A78EE',
-    violet: '#8760E8',
-    pink: '#D9478A',
-    red: '#DB4429',
-    orange: '#CC6A0A',
-    amber: '#A87E00',
-    teal: '#0E92A3',
-    gray: '#76867F',
-  },
-};
+const WHITE = '#FFFFFF';
+const BLACK = '#000000';
 
-const DARK: Colors = {
-  page: '#0D1412',
-  card: '#18221F',
-  canvas: '#0D1412',
-  inset: '#222E2A',
-  text: '#F1F6F3',
-  textSecondary: '#A9B8B2',
-  title: '#3DDBA5',
-  separator: '#2B3833',
-  outline: '#7C8D86',
-  brand: '#3DDBA5',
-  onBrand: '#10201B',
-  ring: '#3DDBA5',
-  button: '#3DDBA5',
-  onButton: '#10201B',
-  buttonIcon: '#10201B',
-  danger: '#FF8A7A',
-  inverse: '#F1F6F3',
-  onInverse: '#10201B',
-  inverseAccent: '#0B8560',
-  switchThumb: '#FFFFFF',
-  scrim: '#000000A6',
-  shadow: '#00000066',
-  tones: {
-    brand: { background: '#0C3A2C', text: '#8FF0CE' },
-    overdue: { background: '#472014', text: '#FFC4B0' },
-    today: { background: '#0C3A2C', text: '#F1F6F3' },
-    next7Days: { background: '#1A2A58', text: '#BACCFF' },
-    later: { background: '#27342F', text: '#F1F6F3' },
-    warning: { background: '#3D2C08', text: '#FFD27A' },
-    green: { background: '#0C3A2C', text: '#8FF0CE' },
-    blue: { background: '#1A2A58', text: '#BACCFF' },
-    violet: { background: '#2F2159', text: '#D3C2FF' },
-    pink: { background: '#4A1730', text: '#FFBBD6' },
-    red: { background: '#472014', text: '#FFC4B0' },
-    orange: { background: '#45270A', text: '#FFC891' },
-    amber: { background: '#3D2C08', text: '#FFD27A' },
-    teal: { background: '#0A383F', text: '#96E4EE' },
-    gray: { background: '#2D3533', text: '#D5DDDA' },
-  },
-  labels: {
-    green: '#3DCB9A',
-    blue: '#7FA2FF',
-    violet: '#B094FF',
-    pink: '#FF8DBA',
-    red: '#FF8A72',
-    orange: '#FFA552',
-    amber: '#F2C14B',
-    teal: '#4FCBDB',
-    gray: '#9AA9A3',
-  },
-};
+function buildColors({ colorTheme, trueBlack }: ThemeChoice, colorScheme: ColorScheme): Colors {
+  const theme = THEMES[colorTheme];
+  const { brand, light, dark } = theme;
+  const { brandTone, laterStrip, overdueTone, ...roles } = theme[colorScheme];
+  const labelTones = LABEL_TONES[colorScheme];
+  const common = {
+    ...roles,
+    brand,
+    onBrand: light.text,
+    switchThumb: WHITE,
+    labels: LABEL_COLORS[colorScheme],
+    tones: {
+      ...labelTones,
+      brand: brandTone,
+      overdue: overdueTone ?? labelTones.red,
+      today: { background: brandTone.background, text: roles.text },
+      next7Days: labelTones[theme.next7Days],
+      later: { background: laterStrip, text: roles.text },
+      warning: labelTones.amber,
+    },
+  };
 
-/** Returns the same object for the same arguments. */
-export function getColors(_choice: ThemeChoice, colorScheme: ColorScheme): Colors {
-  return colorScheme === 'dark' ? DARK : LIGHT;
+  if (colorScheme === 'light') {
+    return {
+      ...common,
+      canvas: light.card,
+      title: light.button,
+      onButton: WHITE,
+      buttonIcon: brand,
+      danger: '#B81E0C',
+      inverse: light.text,
+      onInverse: dark.text,
+      inverseAccent: brand,
+      scrim: `${dark.page}66`,
+      shadow: `${dark.page}33`,
+    };
+  }
+  const page = trueBlack ? BLACK : dark.page;
+  return {
+    ...common,
+    page,
+    canvas: page,
+    title: brand,
+    onButton: light.text,
+    buttonIcon: light.text,
+    danger: '#FF8A7A',
+    inverse: dark.text,
+    onInverse: light.text,
+    inverseAccent: light.ring,
+    scrim: `${BLACK}A6`,
+    shadow: `${BLACK}66`,
+  };
+}
+
+const colorsByKey = new Map<string, Colors>();
+
+/** Returns the same object for the same arguments. `trueBlack` affects only the dark scheme. */
+export function getColors(choice: ThemeChoice, colorScheme: ColorScheme): Colors {
+  const key = `${choice.colorTheme} ${colorScheme} ${colorScheme === 'dark' && choice.trueBlack}`;
+  const colors = colorsByKey.get(key) ?? buildColors(choice, colorScheme);
+  colorsByKey.set(key, colors);
+  return colors;
 }

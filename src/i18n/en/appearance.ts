@@ -1,1 +1,33 @@
-export const appearance = {};
+export const appearance = {
+  mode: 'Light or dark',
+  color: 'Colour',
+  icon: 'App icon',
+  darkMode: 'Dark mode',
+  trueBlack: 'True black',
+  trueBlackHint: 'A pure black background, for OLED screens',
+  names: {
+    mint: 'Mint',
+    honey: 'Honey',
+    sky: 'Sky',
+    lilac: 'Lilac',
+    rose: 'Rose',
+    clay: 'Clay',
+    night: 'Night',
+    paper: 'Paper',
+  },
+  themeLabel: '{{name}} theme',
+  iconLabel: '{{name}} icon',
+  preview: 'Preview of {{name}}',
+  applyWithPlus: 'Use {{name}} with Plus',
+  reset: 'Go back to {{name}}',
+  matchingIcon: { question: 'Use the matching app icon too?', accept: 'Use', acceptLabel: 'Use the {{name}} icon' },
+  iconRefused: 'Your device didn’t change the icon. Try again, or restart it first.',
+  iconMayCloseApp:
+    'Android may close Rondo to change the icon. You may then need to add Rondo to your home screen again.',
+  lapsed: { title: 'Plus has ended', message: 'Your colour and icon stay. Without Plus you can only go back to Mint.' },
+  samples: {
+    section: 'Today',
+    plants: { title: 'Water the plants', facts: '08:00 · Every 4 days' },
+    filter: { title: 'Change the filter', facts: '09:00 · Every 3 months' },
+  },
+};
