@@ -46,6 +46,7 @@ export type StackRoutes = {
   Transfer: undefined;
   Csv: undefined;
   Privacy: undefined;
+  Terms: undefined;
   /** `feature` is the one that the user tapped. */
   Paywall: { feature: PlusFeature } | undefined;
 };

@@ -23,6 +23,7 @@ import { ListsScreen } from '../screens/lists/ListsScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { PaywallScreen } from '../screens/plus/PaywallScreen';
 import { PrivacyScreen } from '../screens/plus/PrivacyScreen';
+import { TermsScreen } from '../screens/plus/TermsScreen';
 import { ReminderDetailScreen } from '../screens/reminderDetail/ReminderDetailScreen';
 import { ReminderEditorScreen } from '../screens/reminderEditor/ReminderEditorScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -69,6 +70,7 @@ export const STACK_SCREENS: { [Name in MainRouteName]: ComponentType<ScreenProps
   Transfer: TransferScreen,
   Csv: CsvScreen,
   Privacy: PrivacyScreen,
+  Terms: TermsScreen,
   Paywall: PaywallScreen,
 };
 

@@ -44,6 +44,7 @@ function PaywallHeader(): ReactElement {
 function LegalLinks({ navigation }: Pick<PaywallProps, 'navigation'>): ReactElement {
   const { t } = useLocalizer();
   const links = [
+    { route: 'Terms', label: t('plus.terms.title') },
     { route: 'Privacy', label: t('plus.privacy.title') },
   ] as const;
   return (
