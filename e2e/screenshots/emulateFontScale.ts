@@ -13,7 +13,7 @@ export function emulateFontScale(page: Page, fontScale: number) {
       const style = getComputedStyle(element);
       if (element.dataset.isScaled || style.fontFamily.includes('ionicons')) return [];
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-      for (let depth = 0; fiber && depth < 3 && !fiber.memoizedProps?.maxFontSizeMultiplier; depth += 1)
+      for (let depth = 0; fiber && depth < 6 && !fiber.memoizedProps?.maxFontSizeMultiplier; depth += 1)
         fiber = fiber.return;
       const limit = fiber?.memoizedProps?.maxFontSizeMultiplier;
       return limit

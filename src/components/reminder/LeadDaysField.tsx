@@ -36,7 +36,7 @@ export function LeadDaysField({
       <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
       <Stepper
         label={label}
-        description={description}
+        description={t('editor.daysBefore')}
         value={value}
         minimum={0}
         maximum={MAX_LEAD_DAYS}

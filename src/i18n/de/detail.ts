@@ -6,8 +6,8 @@ export const detail: typeof english = {
   dueToday: 'Heute',
   daysLeft_one: 'Tag übrig',
   daysLeft_other: 'Tage übrig',
-  daysLate_one: 'Tag zu spät',
-  daysLate_other: 'Tage zu spät',
+  daysLate_one: 'Tag her',
+  daysLate_other: 'Tage her',
   inactive: {
     paused: 'Keine Mitteilungen, bis du sie fortsetzt.',
     archived: 'Mit Verlauf aufbewahrt. Keine Mitteilungen.',

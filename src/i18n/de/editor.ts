@@ -43,7 +43,7 @@ export const editor: typeof english = {
   previewFixed: 'Nächste Termine: {{dates}}',
   countFrom: 'Zählen ab',
   anchorModes: {
-    completion: 'Erledigen',
+    completion: 'Erledigung',
     fixed: 'Festem Termin',
   },
   anchorHints: {
@@ -60,6 +60,7 @@ export const editor: typeof english = {
   never: 'Nie',
   notification: 'Mitteilung',
   time: 'Uhrzeit',
+  daysBefore: 'Tage vorher',
   earlyNotice: 'Vorab erinnern',
   urgent: 'Dringend',
   urgentHint: 'Klingelt wie ein Wecker, auch wenn lautlos',

@@ -57,6 +57,7 @@ export const editor = {
   never: 'Never',
   notification: 'Notification',
   time: 'Time',
+  daysBefore: 'Days before',
   earlyNotice: 'Early notice',
   urgent: 'Urgent',
   urgentHint: 'Rings like an alarm, even in silent mode',
