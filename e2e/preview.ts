@@ -48,6 +48,7 @@ export async function startPreview(): Promise<Preview> {
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url, 'http://localhost');
     const filePath = path.join(PREVIEW_DIRECTORY, pathname === '/' ? 'index.html' : pathname);
+    if (pathname === '/favicon.ico') return void response.writeHead(204).end();
     if (!existsSync(filePath)) return void response.writeHead(404).end();
     response.setHeader('Content-Type', CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream');
     createReadStream(filePath).pipe(response);

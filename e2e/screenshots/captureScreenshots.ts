@@ -7,6 +7,7 @@ import type { Page } from 'playwright-core';
 
 import { i18n } from '../../src/i18n/i18n';
 import { buildPreview, startPreview, type Preview } from '../preview';
+import { auditControls } from './auditControls';
 import { emulateFontScale } from './emulateFontScale';
 import { purchasePlus } from './purchasePlus';
 import type { Scene, SceneTools } from './scene';
@@ -57,6 +58,7 @@ function createTools(page: Page, variant: Variant, filePrefix: string): SceneToo
       if (variant.fontScale) await emulateFontScale(page, variant.fontScale);
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: `${filePrefix}-${name}.png` });
+      for (const finding of await auditControls(page)) console.warn(`${filePrefix}-${name}: ${finding}`);
     },
   };
 }

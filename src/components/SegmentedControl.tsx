@@ -36,7 +36,7 @@ export function SegmentedControl<T>({ label, options, value, onChange }: ChoiceP
 
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control + 2, backgroundColor: colors.inset },
-  target: { flexGrow: 1, maxWidth: '100%', minHeight: layout.touchTarget, padding: 3 },
+  target: { flexGrow: 1, maxWidth: '100%', minWidth: layout.touchTarget, minHeight: layout.touchTarget, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

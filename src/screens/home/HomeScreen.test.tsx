@@ -124,3 +124,14 @@ test('choosing German in Settings translates the app at once', async () => {
 
   expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
 });
+
+test('Done re-renders no other row', async () => {
+  await renderHome([buildReminder(), buildReminder({ title: 'Bins' }), buildReminder({ title: 'Tyres' })]);
+  // A row creates its action list on each render.
+  const getBinsActions = () => screen.getByRole('button', { name: /^Bins,/ }).props.accessibilityActions;
+  const actionsBefore = getBinsActions();
+
+  await press('checkbox', 'Mark “Filter” as done');
+
+  expect(getBinsActions()).toBe(actionsBefore);
+});
