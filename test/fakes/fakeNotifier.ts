@@ -35,7 +35,7 @@ export interface FakeNotifier extends Notifier {
 }
 
 /** Enforces the system's limits, and delivers a notification when `clock` reaches it. */
-export function createFakeNotifier(clock: Clock): FakeNotifier {
+export function createFakeNotifier(clock: Clock, _actionQueue?: unknown): FakeNotifier {
   const state = createStore<FakeNotifierState>(() => ({
     permission: 'undetermined',
     promptAnswer: 'granted',
