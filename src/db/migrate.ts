@@ -6,9 +6,14 @@ export class NewerDatabaseError extends Error {
   override name = 'NewerDatabaseError';
 }
 
-/** Applies each pending script in its own transaction. `user_version` is the count of applied scripts. */
+/** Returns the count of applied migration scripts. */
+export async function getSchemaVersion(connection: SqlConnection): Promise<number> {
+  return Number((await connection.executeQuery('PRAGMA user_version'))[0]?.[0]);
+}
+
+/** Applies each pending script in its own transaction. */
 export async function migrateDatabase(connection: SqlConnection, scripts: string[] = migrationScripts): Promise<void> {
-  const version = Number((await connection.executeQuery('PRAGMA user_version'))[0]?.[0]);
+  const version = await getSchemaVersion(connection);
   if (version > scripts.length) {
     throw new NewerDatabaseError(`user_version ${version} exceeds the supported version ${scripts.length}`);
   }

@@ -1,6 +1,6 @@
-import { concatBytes } from '@noble/hashes/utils.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { Cipher } from '../../src/services/cipher/cipher';
+import { KEY_LENGTH_BYTES, type Cipher } from '../../src/services/cipher/cipher';
 
 const NONCE_LENGTH_BYTES = 12;
 
@@ -13,6 +13,11 @@ export function createWebCryptoCipher(): Cipher {
   return {
     createId: () => crypto.randomUUID(),
     createRandomBytes: async (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+    async deriveKey(passphrase, salt, iterations) {
+      const material = await crypto.subtle.importKey('raw', utf8ToBytes(passphrase), 'PBKDF2', false, ['deriveBits']);
+      const algorithm = { name: 'PBKDF2', hash: 'SHA-256', salt: new Uint8Array(salt), iterations };
+      return new Uint8Array(await crypto.subtle.deriveBits(algorithm, material, KEY_LENGTH_BYTES * 8));
+    },
     async encryptBytes(key, plaintext, additionalData = new Uint8Array()) {
       const iv = crypto.getRandomValues(new Uint8Array(NONCE_LENGTH_BYTES));
       const algorithm = { name: 'AES-GCM', iv, additionalData: new Uint8Array(additionalData) };

@@ -7,4 +7,6 @@ export interface Cipher {
   encryptBytes: (key: Uint8Array, plaintext: Uint8Array, additionalData?: Uint8Array) => Promise<Uint8Array>;
   /** Rejects when `key` or `additionalData` is wrong or `sealed` was modified. */
   decryptBytes: (key: Uint8Array, sealed: Uint8Array, additionalData?: Uint8Array) => Promise<Uint8Array>;
+  /** PBKDF2-HMAC-SHA256 of the UTF-8 `passphrase`, `KEY_LENGTH_BYTES` long. */
+  deriveKey: (passphrase: string, salt: Uint8Array, iterationCount: number) => Promise<Uint8Array>;
 }

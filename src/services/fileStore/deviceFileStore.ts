@@ -2,7 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from './fileStore';
 
-const PARTIAL_SUFFIX = '.partial';
+/** Writes are synchronous, so one temporary file per directory suffices and the next write replaces a stale one. */
+const PARTIAL_FILE_NAME = 'write.partial';
 
 export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -13,16 +14,17 @@ export function createDeviceFileStore(rootDirectory: Directory = Paths.document)
     hasFile: async (path) => new File(rootDirectory, path).exists,
     readFile: (path) => new File(rootDirectory, path).bytes(),
     async writeFile(path, bytes) {
-      const partialFile = new File(rootDirectory, `${path}${PARTIAL_SUFFIX}`);
+      const file = new File(rootDirectory, path);
+      const partialFile = new File(file.parentDirectory, PARTIAL_FILE_NAME);
       partialFile.create({ intermediates: true, overwrite: true });
       partialFile.write(bytes);
-      await partialFile.move(new File(rootDirectory, path), { overwrite: true });
+      partialFile.moveSync(file, { overwrite: true });
     },
     deleteFile: async (path) => deleteIfPresent(new File(rootDirectory, path)),
     async listFileNames(directoryName) {
       const directory = new Directory(rootDirectory, directoryName);
       const names = directory.exists ? directory.list().map(({ name }) => name) : [];
-      return names.filter((name) => !name.endsWith(PARTIAL_SUFFIX));
+      return names.filter((name) => !name.endsWith('.partial'));
     },
   };
 }
