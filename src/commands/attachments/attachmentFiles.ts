@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { Attachment, AttachmentKind } from '../../domain/attachment';
+import { createSafeFileName, detectFileType, type Attachment, type AttachmentKind } from '../../domain/attachment';
 import { ATTACHMENT_FORMAT, FileFormatError } from '../../domain/backup';
 import type { Services } from '../../services/services';
 import { openEncryptedFile, writeEncryptedFile } from '../storage/encryptedFiles';
@@ -33,6 +33,17 @@ export function readAttachmentFile(services: Services, attachmentId: string): Pr
 /** Like `readAttachmentFile`, and also resolves to `null` for a damaged file. */
 export function readIntactAttachmentFile(services: Services, attachmentId: string): Promise<Uint8Array | null> {
   return readAttachmentFile(services, attachmentId).catch(ignoreUnusableFile);
+}
+
+/** The name is sanitized again, because a record from an import or from sync can hold any text. */
+export async function shareAttachmentFile(
+  { shareSheet }: Services,
+  { fileName }: Attachment,
+  bytes: Uint8Array,
+): Promise<void> {
+  const fileType = detectFileType(bytes);
+  if (!fileType) throw new FileFormatError('unknownFormat', 'The attachment is neither an image nor a PDF');
+  await shareSheet.shareFile({ name: createSafeFileName(fileName, fileType), mimeType: fileType.mimeType, bytes });
 }
 
 export function renderThumbnail(services: Services, kind: AttachmentKind, bytes: Uint8Array): Promise<string> {

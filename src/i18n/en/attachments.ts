@@ -1,1 +1,37 @@
-export const attachments = {};
+export const attachments = {
+  title: 'Attachments',
+  attach: 'Attach',
+  attachHint: 'A photo or PDF, up to 20 MB',
+  sources: {
+    camera: 'Take a photo',
+    library: 'Choose a photo',
+    document: 'Choose a PDF',
+  },
+  photoName: 'Photo {{date}}',
+  kinds: { image: 'Photo', pdf: 'PDF' },
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  remove: 'Remove {{fileName}}',
+  added: 'Attached',
+  deleted: 'Attachment deleted',
+  saveFailed: 'Saved, but without the changes to attachments. Tap Save to try again.',
+  refusals: {
+    tooLarge: 'This file is larger than 20 MB. Choose a smaller one.',
+    unsupportedType: 'This file is not a photo or PDF. Choose another one.',
+  },
+  cameraDeniedTitle: 'Camera access is off',
+  cameraDeniedMessage: 'Allow it to take a photo.',
+  elsewhere: 'On another device',
+  elsewhereMessage:
+    'Files stay on the device where they were attached. Open it there, or bring it here with an export.',
+  share: 'Share or save',
+  page: 'Page {{position}} of {{total}}',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  noPreviewTitle: 'No preview',
+  noPreviewMessage: 'This file may have a password. You can open it in another app.',
+  unreadableTitle: 'This file can’t be opened',
+  unreadableMessage: 'It may be damaged. Try again, or attach it anew.',
+  missingTitle: 'Attachment not found',
+  missingMessage: 'It has been deleted.',
+};
