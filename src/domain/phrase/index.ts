@@ -1,1 +1,2 @@
 export * from './parseReminderPhrase';
+export { resolveDate } from './resolveDate';
