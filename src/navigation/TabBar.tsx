@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.md) }]}>
       <View style={styles.content}>
         <View role="tablist" style={styles.tabs}>
-          {tabNames.map((name) => {
+          {tabNames.map((name, index) => {
             const isActive = name === activeTab;
             const color = isActive ? colors.text : colors.textSecondary;
             return (
@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 role="tab"
                 aria-selected={isActive}
                 aria-label={t(`common.tabs.${name}`)}
-                onPress={() => navigation.navigate({ name, params: undefined, merge: true })}
+                onPress={() => navigation.navigate(name, state.routes[index]?.params)}
                 style={styles.tab}
               >
                 <Icon name={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={25} color={color} />

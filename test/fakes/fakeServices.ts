@@ -81,8 +81,9 @@ const BRITISH_LOCALE: DeviceLocale = {
 };
 
 export function createFakeServices(clock: FakeClock, databaseStorage: DatabaseStorage): FakeServices {
+  const actionQueue = createFakeActionQueue();
   const services: FakeServices = {
-    actionQueue: createFakeActionQueue(),
+    actionQueue,
     appIcon: createFakeAppIcon(),
     attachmentRenderer: createFakeAttachmentRenderer(),
     authenticator: createFakeAuthenticator(),
@@ -98,7 +99,7 @@ export function createFakeServices(clock: FakeClock, databaseStorage: DatabaseSt
     links: createFakeLinks(),
     mailComposer: createFakeMailComposer(),
     network: createFakeNetwork(),
-    notifier: createFakeNotifier(clock),
+    notifier: createFakeNotifier(clock, actionQueue),
     privacyCover: createFakePrivacyCover(),
     quickActions: createFakeQuickActions(),
     secretStore: createFakeSecretStore(),
