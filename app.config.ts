@@ -50,7 +50,6 @@ const config: ExpoConfig = {
     './plugins/withCalendar.ts',
     './plugins/withAttachments.ts',
     './plugins/withDictation.ts',
-    './plugins/withDocumentReader.ts',
     './plugins/withSync.ts',
     './plugins/withWidgets.ts',
     './plugins/withAppearance.ts',

@@ -1,5 +1,0 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
-
-const withDocumentReader: ConfigPlugin = (config) => config;
-
-export default withDocumentReader;

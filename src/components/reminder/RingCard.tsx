@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { createStyles, radius, spacing, useTheme } from '../../theme';
+import { ProgressRing } from '../ProgressRing';
+import { Text } from '../Text';
+
+const RING_SIZE = 104;
+const RING_STROKE_WIDTH = 9;
+
+/** The text inside the ring cannot grow with the system text size; the card repeats the date at full size. */
+const RING_FONT_SCALE = 1.1;
+
+/** Lets a long date wrap after its weekday and not between the day and the month. */
+function joinDayAndMonth(dateText: string): string {
+  return dateText.replace(/(\d\.?) (?=\D)/, '$1\u00A0');
+}
+
+export function Countdown({ daysLeft }: { daysLeft: number }): ReactElement {
+  const { t } = useLocalizer();
+  const count = Math.abs(daysLeft);
+  return (
+    <>
+      <Text
+        variant={daysLeft === 0 ? 'heading' : 'title'}
+        color={daysLeft < 0 ? 'danger' : 'text'}
+        maxFontSizeMultiplier={RING_FONT_SCALE}
+      >
+        {daysLeft === 0 ? t('detail.dueToday') : count}
+      </Text>
+      {daysLeft !== 0 && (
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1}>
+          {t(daysLeft > 0 ? 'detail.daysLeft' : 'detail.daysLate', { count })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export interface RingCardProps {
+  progress: number;
+  isAlert?: boolean;
+  /** Shown inside the ring: a `Countdown` or an icon. */
+  center: ReactNode;
+  label: string;
+  title: string;
+  caption: string;
+}
+
+/** The card at the top of a detail screen. */
+export function RingCard({ progress, isAlert, center, label, title, caption }: RingCardProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View accessible style={styles.card}>
+      <ProgressRing
+        progress={progress}
+        size={RING_SIZE}
+        strokeWidth={RING_STROKE_WIDTH}
+        color={isAlert ? colors.danger : colors.ring}
+      >
+        {center}
+      </ProgressRing>
+      <View style={styles.texts}>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.inset,
+  },
+  texts: { flex: 1, minWidth: 130, gap: spacing.xxs },
+}));
