@@ -1,5 +1,7 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin } from 'expo/config-plugins';
 
-const withDictation: ConfigPlugin = (config) => config;
+/** The iOS usage texts for the microphone and speech recognition are in `locales`. */
+const withDictation: ConfigPlugin = (config) =>
+  AndroidConfig.Permissions.withPermissions(config, ['android.permission.RECORD_AUDIO']);
 
 export default withDictation;
