@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { PanelSection, Select, type PanelProps } from './controls';
+import { PanelSection, Select, Toggle, type PanelProps } from './controls';
+import { URGENT_MODES } from '../../src/services/notifier/notifier';
+import type { FakeNotifierState } from '../../test/fakes/fakeNotifier';
 
 const PERMISSIONS = ['undetermined', 'granted', 'denied'] as const;
 
@@ -28,22 +30,51 @@ export function NotificationBanner({ environment }: PanelProps): ReactElement | 
 
 export function NotificationPanel({ environment }: PanelProps): ReactElement {
   const { notifier, clock } = environment.fakes;
-  const { permission, promptAnswer, pending } = useStore(notifier.state);
+  const state = useStore(notifier.state);
+  const { permission, promptAnswer, pending } = state;
 
-  function changePermission(value: (typeof PERMISSIONS)[number]): void {
-    notifier.state.setState({ permission: value });
+  function changeSystem(patch: Partial<FakeNotifierState>): void {
+    notifier.state.setState(patch);
     void environment.refreshApp();
   }
 
   return (
     <PanelSection title={`Notifications: ${pending.length} pending`} isOpen>
-      <Select label="Permission" options={PERMISSIONS} value={permission} onChange={changePermission} />
+      <Select
+        label="Permission"
+        options={PERMISSIONS}
+        value={permission}
+        onChange={(value) => changeSystem({ permission: value })}
+      />
       <Select
         label="Answer to the prompt"
         options={['granted', 'denied']}
         value={promptAnswer}
         onChange={(value) => notifier.state.setState({ promptAnswer: value })}
       />
+      <Select
+        label="Urgent reminders"
+        options={URGENT_MODES}
+        value={state.supportedUrgentMode}
+        onChange={(supportedUrgentMode) => changeSystem({ supportedUrgentMode })}
+      />
+      <Select
+        label="Ringing when silent"
+        options={PERMISSIONS}
+        value={state.urgentPermission}
+        onChange={(urgentPermission) => changeSystem({ urgentPermission })}
+      />
+      <Toggle
+        label="Exact alarms refused"
+        isOn={state.hasExactAlarmPermission === false}
+        onChange={(isRefused) => changeSystem({ hasExactAlarmPermission: !isRefused })}
+      />
+      <Toggle
+        label="Scheduling fails"
+        isOn={state.isSchedulingRefused}
+        onChange={(isSchedulingRefused) => changeSystem({ isSchedulingRefused })}
+      />
+      <p>{`App icon badge: ${state.badgeCount}`}</p>
       <ul aria-label="Pending notifications">
         {pending.map(({ id, fireAt, payload }) => (
           <li key={id}>

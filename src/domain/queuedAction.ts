@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { actionFields } from './actionFields';
 import { createActionSchema } from './createAction';
+import { isSettled } from './notifications';
 import { getDueDate, type Reminder } from './reminder';
 import { localDateSchema } from './valueSchemas';
 
@@ -23,7 +24,7 @@ export type QueuedAction = z.infer<typeof queuedActionSchema>;
 
 /** A stale action refers to an occurrence that is no longer open. */
 export function isStaleAction(action: ReminderAction, reminder: Reminder): boolean {
-  if (reminder.state !== 'active' || reminder.lastRecordedAt > action.shownAt) return true;
+  if (isSettled(reminder, action.occurrenceDate, action.shownAt)) return true;
   const dueDate = getDueDate(reminder, action.tappedOn);
   return dueDate === null || action.occurrenceDate < dueDate;
 }

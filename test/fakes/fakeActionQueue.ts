@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { QueuedAction } from '../../src/domain/queuedAction';
 import type { ActionQueue } from '../../src/services/actionQueue/actionQueue';
+import { createEmitter } from '../../src/services/emitter';
 
 export interface FakeActionQueue extends ActionQueue {
   state: StoreApi<{ actions: QueuedAction[] }>;
@@ -9,12 +10,17 @@ export interface FakeActionQueue extends ActionQueue {
 
 export function createFakeActionQueue(): FakeActionQueue {
   const state = createStore(() => ({ actions: [] as QueuedAction[] }));
-  const listOtherActions = (id: string): QueuedAction[] =>
-    state.getState().actions.filter((action) => action.id !== id);
+  const appends = createEmitter();
   return {
     state,
-    appendAction: async (action) => state.setState({ actions: [...listOtherActions(action.id), action] }),
+    async appendAction(action) {
+      const { actions } = state.getState();
+      if (!actions.some(({ id }) => id === action.id)) state.setState({ actions: [...actions, action] });
+      appends.emit();
+    },
     listActions: async () => [...state.getState().actions],
-    removeAction: async (id) => state.setState({ actions: listOtherActions(id) }),
+    removeAction: async (id) =>
+      state.setState(({ actions }) => ({ actions: actions.filter((action) => action.id !== id) })),
+    subscribe: appends.subscribe,
   };
 }

@@ -1,7 +1,8 @@
+import type { TimeZone } from '../../domain/localDate';
 import type { PlannedNotification, ReminderNotification } from '../../domain/notifications';
 import type { Settings } from '../../domain/settings';
 import type { Localizer } from '../../i18n/localizer';
-import type { FireTime, NotificationPayload } from '../../services/notifier/notifier';
+import type { FireTime, NotificationPayload, NotifierLabels, UrgentMode } from '../../services/notifier/notifier';
 
 export interface NotificationRequest {
   /** Changes whenever the time or the payload does, so that reconciliation compares identifiers only. */
@@ -10,42 +11,62 @@ export interface NotificationRequest {
   payload: NotificationPayload;
 }
 
-type NotificationText = Pick<NotificationPayload, 'title' | 'body'>;
-
-function describeOccurrence(
-  { kind, reminder, date, occurrenceDate }: ReminderNotification,
-  { t, formatDate }: Localizer,
-): string {
-  const dateText = formatDate(occurrenceDate, 'dayMonth', date);
-  if (kind === 'gift') return t('notifications.body.gift', { date: dateText });
-  if (occurrenceDate === date) return t(`notifications.body.today.${reminder.kind}`);
-  if (occurrenceDate < date) return t('notifications.body.overdue', { date: dateText });
-  return t(`notifications.body.upcoming.${reminder.kind}`, { date: dateText });
+export interface RequestOptions {
+  settings: Settings;
+  localizer: Localizer;
+  timeZone: TimeZone;
+  urgentMode: UrgentMode;
 }
 
-function getText(notification: PlannedNotification, settings: Settings, localizer: Localizer): NotificationText {
+type NotificationText = Pick<NotificationPayload, 'title' | 'body'>;
+
+export function getNotifierLabels({ t }: Localizer): NotifierLabels {
+  return {
+    done: t('notifications.actions.done'),
+    snooze: t('notifications.actions.snooze'),
+    stop: t('notifications.actions.stop'),
+    openAppNotice: t('notifications.openAppNotice'),
+    reminderChannel: t('notifications.channels.reminders'),
+    urgentChannel: t('notifications.channels.urgent'),
+  };
+}
+
+function describeOccurrence(notification: ReminderNotification, { t, formatDate }: Localizer): string {
+  const { kind, reminder, date, occurrenceDate } = notification;
+  if (occurrenceDate === date) return t(`notifications.body.today.${reminder.kind}`);
+  const dateText = formatDate(occurrenceDate, 'dayMonth', date);
+  if (kind === 'gift') return t('notifications.body.gift', { date: dateText });
+  const tense = occurrenceDate < date ? 'past' : 'upcoming';
+  return t(`notifications.body.${tense}.${reminder.kind}`, { date: dateText });
+}
+
+function getText(notification: PlannedNotification, { settings, localizer }: RequestOptions): NotificationText {
   const { t } = localizer;
-  if (notification.kind === 'summary')
+  if (notification.kind === 'summary') {
     return { title: t('notifications.summaryTitle'), body: t('notifications.summaryBody') };
+  }
   if (settings.lockScreenGeneric) return { title: t('notifications.genericTitle'), body: '' };
   return { title: notification.reminder.title, body: describeOccurrence(notification, localizer) };
 }
 
-function buildPayload(
-  notification: PlannedNotification,
-  settings: Settings,
-  localizer: Localizer,
-): NotificationPayload {
-  const { title, body } = getText(notification, settings, localizer);
+function buildPayload(notification: PlannedNotification, options: RequestOptions): NotificationPayload {
+  const { settings, localizer, urgentMode } = options;
+  const { title, body } = getText(notification, options);
   const notice = notification.asksToOpenApp ? localizer.t('notifications.openAppNotice') : '';
-  const payload = { title, body: `${body}\n${notice}`.trim(), requiresUnlock: settings.appLock };
-  if (notification.kind === 'summary') return { ...payload, isUrgent: false, target: null };
+  const content = { title, body: `${body}\n${notice}`.trim(), badgeCount: notification.badgeCount ?? null };
+  if (notification.kind === 'summary') {
+    return { ...content, showsTitle: false, requiresUnlock: false, urgentMode: null, target: null };
+  }
 
   const { kind, reminder, date, occurrenceDate } = notification;
+  const doneAction = kind === 'gift' ? 'gift' : 'done';
   return {
-    ...payload,
-    isUrgent: reminder.urgent && date >= occurrenceDate,
-    target: { reminderId: reminder.id, occurrenceDate, doneAction: kind === 'gift' ? 'gift' : 'done' },
+    ...content,
+    showsTitle: !settings.lockScreenGeneric,
+    requiresUnlock: settings.appLock,
+    // An advance notice does not ring like an alarm.
+    urgentMode: reminder.urgent && date >= occurrenceDate ? urgentMode : null,
+    target: { reminderId: reminder.id, occurrenceDate, doneAction, notifyTime: reminder.notifyTime },
   };
 }
 
@@ -59,11 +80,11 @@ function hashText(text: string): string {
 
 export function buildNotificationRequest(
   notification: PlannedNotification,
-  settings: Settings,
-  localizer: Localizer,
+  options: RequestOptions,
 ): NotificationRequest {
-  const { date, time, fireAt } = notification;
-  const payload = buildPayload(notification, settings, localizer);
-  const id = [payload.target?.reminderId ?? 'summary', fireAt, hashText(JSON.stringify(payload))].join('_');
-  return { id, fireAt: { date, time, instant: fireAt }, payload };
+  const instant = notification.fireAt;
+  const payload = buildPayload(notification, options);
+  const id = [payload.target?.reminderId ?? 'summary', instant, hashText(JSON.stringify(payload))].join('_');
+  // The wall-clock time derives from the instant, so that iOS never receives a time that DST skips.
+  return { id, fireAt: { ...options.timeZone.getLocalDateTime(instant), instant }, payload };
 }

@@ -62,6 +62,10 @@ function getEarlyNoticeDate(reminder: Reminder, occurrenceDate: LocalDate, timeZ
   return date < occurrenceDate ? date : occurrenceDate;
 }
 
+function needsGift({ person }: Reminder, occurrenceDate: LocalDate): boolean {
+  return person !== null && person.giftLeadDays > 0 && person.giftDoneFor !== occurrenceDate;
+}
+
 function listAdvanceNotices(reminder: Reminder, occurrenceDate: LocalDate, timeZone: TimeZone): Candidate[] {
   const { leadDays, person } = reminder;
   const notices: Candidate[] = [];
@@ -70,7 +74,7 @@ function listAdvanceNotices(reminder: Reminder, occurrenceDate: LocalDate, timeZ
       createCandidate('early', reminder, occurrenceDate, getEarlyNoticeDate(reminder, occurrenceDate, timeZone)),
     );
   }
-  if (person && person.giftLeadDays > 0 && person.giftDoneFor !== occurrenceDate) {
+  if (person && needsGift(reminder, occurrenceDate)) {
     notices.push(createCandidate('gift', reminder, occurrenceDate, addDays(occurrenceDate, -person.giftLeadDays)));
   }
   return notices;
@@ -103,6 +107,13 @@ function listNagCandidates(firstNag: Candidate, nagMinutes: number, lastDate: Lo
   return candidates;
 }
 
+/** Repeats the occurrence that was open on the day of the snooze, even a birthday that has passed since. */
+function createSnoozeCandidate(reminder: Reminder, snoozeDate: LocalDate, dueDate: LocalDate): Candidate {
+  const occurrenceDate = getDueDate(reminder, addDays(snoozeDate, -1)) ?? dueDate;
+  const isGift = snoozeDate < occurrenceDate && needsGift(reminder, occurrenceDate);
+  return createCandidate(isGift ? 'gift' : 'snooze', reminder, occurrenceDate, snoozeDate);
+}
+
 /** Lists the notifications of one active reminder inside `window`. A snooze suppresses all earlier ones. */
 export function listCandidates(reminder: Reminder, window: PlanWindow): Candidate[] {
   const dueDate = getDueDate(reminder, window.today);
@@ -110,12 +121,14 @@ export function listCandidates(reminder: Reminder, window: PlanWindow): Candidat
 
   const candidates = listOccurrenceCandidates(reminder, dueDate, window);
   const snoozeDate = getActiveSnooze(reminder, window.today);
-  if (snoozeDate) candidates.push(createCandidate('snooze', reminder, dueDate, snoozeDate));
+  if (snoozeDate) candidates.push(createSnoozeCandidate(reminder, snoozeDate, dueDate));
 
   const firstDate = snoozeDate ?? window.today;
   if (window.isNaggingEnabled && reminder.nagMinutes) {
     const firstNag = createCandidate('nag', reminder, dueDate, getLaterDate(dueDate, firstDate));
-    candidates.push(...listNagCandidates(firstNag, reminder.nagMinutes, window.lastDate));
+    // Only a task stays due after its day.
+    const lastNagDate = reminder.kind === 'task' || window.lastDate < dueDate ? window.lastDate : dueDate;
+    candidates.push(...listNagCandidates(firstNag, reminder.nagMinutes, lastNagDate));
   }
   return candidates.filter(({ date }) => date >= firstDate && date <= window.lastDate);
 }

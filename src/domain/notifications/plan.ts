@@ -1,3 +1,4 @@
+import { countDueReminders } from '../agenda';
 import { addDays, type Instant, type LocalDate, type LocalDateTime, type TimeZone } from '../localDate';
 import { MAX_LEAD_DAYS, type Reminder } from '../reminder';
 import { CANDIDATE_KINDS, listCandidates, MAX_NAG_REPEATS, type Candidate, type PlanWindow } from './candidates';
@@ -7,11 +8,27 @@ import { listSummaryTimes } from './overdueSummary';
 export const MAX_PENDING_NOTIFICATIONS = 64;
 
 /** The window widens until the plan is full, so distant reminders cost one string comparison each. */
-const WINDOW_LENGTHS_IN_DAYS = [1, 4, 16, 64, 366, 400_000];
+const WINDOW_LENGTHS_IN_DAYS = [1, 8, 64, 400_000];
 
-export type ReminderNotification = Candidate & { fireAt: Instant };
-export type SummaryNotification = LocalDateTime & { kind: 'summary'; fireAt: Instant; asksToOpenApp: boolean };
+/** A changed badge count means rescheduling its notification, so only the nearest days carry one. */
+const BADGE_DAY_COUNT = 3;
+
+interface Delivery extends LocalDateTime {
+  fireAt: Instant;
+  /** Further notifications follow this one only if the app runs again. */
+  asksToOpenApp: boolean;
+  /** The number of due reminders on `date`, which updates the app icon while the app is closed. */
+  badgeCount?: number;
+}
+
+export type ReminderNotification = Candidate & Delivery;
+export type SummaryNotification = Delivery & { kind: 'summary'; reminder?: undefined };
 export type PlannedNotification = ReminderNotification | SummaryNotification;
+
+/** The wall-clock time of a delivered notification. `reminderId` is `null` for the overdue summary. */
+export interface DeliveredTime extends LocalDateTime {
+  reminderId: string | null;
+}
 
 export interface PlanInput {
   reminders: Iterable<Reminder>;
@@ -19,6 +36,8 @@ export interface PlanInput {
   timeZone: TimeZone;
   isNaggingEnabled: boolean;
   isSummaryEnabled: boolean;
+  /** These are not planned again, although travelling west has put them back in the future. */
+  deliveredTimes?: readonly DeliveredTime[];
   /** Defaults to `MAX_PENDING_NOTIFICATIONS`. */
   capacity?: number;
 }
@@ -26,7 +45,7 @@ export interface PlanInput {
 export interface NotificationPlan {
   /** Ordered by `fireAt`. */
   notifications: PlannedNotification[];
-  /** The date of the last notification when the plan was cut at `capacity`, else `null`. */
+  /** The date after which a reminder can go unannounced unless the app runs again; `null` when there is none. */
   coveredUntil: LocalDate | null;
 }
 
@@ -51,19 +70,42 @@ function markLast<T extends PlannedNotification>(notifications: T[]): void {
 function limitNagRepeats(sorted: ReminderNotification[]): ReminderNotification[] {
   const nags = sorted.filter(({ kind }) => kind === 'nag');
   const excessNags = new Set(nags.splice(MAX_NAG_REPEATS));
-  if (excessNags.size > 0) markLast(nags);
+  if (excessNags.size === 0) return sorted;
+  markLast(nags);
   return sorted.filter((notification) => !excessNags.has(notification));
 }
 
-function listWindowNotifications(reminders: Reminder[], window: PlanWindow, now: Instant): ReminderNotification[] {
+/** Converts each distinct time once, because many reminders share one and a conversion calls the system. */
+function cacheInstants(timeZone: TimeZone): TimeZone {
+  const instants = new Map<string, Instant>();
+  return {
+    getLocalDateTime: timeZone.getLocalDateTime,
+    getInstant(localDateTime) {
+      const key = localDateTime.date + localDateTime.time;
+      const instant = instants.get(key) ?? timeZone.getInstant(localDateTime);
+      instants.set(key, instant);
+      return instant;
+    },
+  };
+}
+
+function isUpcoming({ fireAt, reminder }: PlannedNotification, input: PlanInput): boolean {
+  const { now, timeZone, deliveredTimes } = input;
+  const isDelivered = deliveredTimes?.some(
+    (delivered) => delivered.reminderId === (reminder?.id ?? null) && timeZone.getInstant(delivered) === fireAt,
+  );
+  return fireAt > now && !isDelivered;
+}
+
+function listWindowNotifications(reminders: Reminder[], window: PlanWindow, input: PlanInput): ReminderNotification[] {
   const noticelessWindow = { ...window, lastOccurrenceDate: window.lastDate };
   const notifications: ReminderNotification[] = [];
   for (const reminder of reminders) {
     const reminderWindow = reminder.leadDays > 0 || reminder.person ? window : noticelessWindow;
     if (reminder.nextDue > reminderWindow.lastOccurrenceDate && !reminder.snoozedUntil) continue;
     for (const candidate of listCandidates(reminder, reminderWindow)) {
-      const fireAt = window.timeZone.getInstant(candidate);
-      if (fireAt > now) notifications.push({ ...candidate, fireAt });
+      const notification = { ...candidate, fireAt: window.timeZone.getInstant(candidate) };
+      if (isUpcoming(notification, input)) notifications.push(notification);
     }
   }
   return limitNagRepeats(collapseSimultaneous(notifications.sort(compareNotifications)));
@@ -76,38 +118,49 @@ function listNearestNotifications(reminders: Reminder[], input: PlanInput, capac
   let notifications: ReminderNotification[] = [];
   for (const dayCount of WINDOW_LENGTHS_IN_DAYS) {
     const lastDate = addDays(today, dayCount);
-    const window = {
-      today,
-      lastDate,
-      lastOccurrenceDate: addDays(lastDate, MAX_LEAD_DAYS),
-      timeZone,
-      isNaggingEnabled,
-    };
-    notifications = listWindowNotifications(reminders, window, now);
+    const lastOccurrenceDate = addDays(lastDate, MAX_LEAD_DAYS);
+    const window = { today, lastDate, lastOccurrenceDate, timeZone, isNaggingEnabled };
+    notifications = listWindowNotifications(reminders, window, input);
     if (notifications.length > capacity) break;
   }
   return notifications;
 }
 
-function listSummaries(reminders: Reminder[], { now, timeZone }: PlanInput): SummaryNotification[] {
-  return listSummaryTimes(reminders, timeZone.getLocalDateTime(now)).map((summaryTime) => ({
-    ...summaryTime,
+function listSummaries(reminders: Reminder[], input: PlanInput): SummaryNotification[] {
+  const { now, timeZone } = input;
+  const summaries = listSummaryTimes(reminders, timeZone.getLocalDateTime(now)).map((time): SummaryNotification => ({
+    ...time,
     kind: 'summary',
-    fireAt: timeZone.getInstant(summaryTime),
+    fireAt: timeZone.getInstant(time),
     asksToOpenApp: false,
   }));
+  return summaries.filter((summary) => isUpcoming(summary, input));
+}
+
+/** Gives a badge count to the first notification of each of the nearest days after `today`. */
+function assignBadgeCounts(notifications: PlannedNotification[], reminders: Reminder[], today: LocalDate): void {
+  const firstOfEachDay = notifications.filter(
+    ({ date }, index) => date > today && date !== notifications[index - 1]?.date,
+  );
+  for (const notification of firstOfEachDay.slice(0, BADGE_DAY_COUNT)) {
+    notification.badgeCount = countDueReminders(reminders, notification.date);
+  }
 }
 
 /** Computes every notification that should be pending at `now`, nearest first. */
-export function computeNotificationPlan(input: PlanInput): NotificationPlan {
-  const capacity = input.capacity ?? MAX_PENDING_NOTIFICATIONS;
-  const reminders = [...input.reminders].filter(({ state }) => state === 'active');
+export function computeNotificationPlan(planInput: PlanInput): NotificationPlan {
+  const input = { ...planInput, timeZone: cacheInstants(planInput.timeZone) };
+  const { now, timeZone, capacity = MAX_PENDING_NOTIFICATIONS } = input;
+  const reminders = Array.from(input.reminders).filter(({ state }) => state === 'active');
   const notifications: PlannedNotification[] = listNearestNotifications(reminders, input, capacity);
   if (input.isSummaryEnabled) notifications.push(...listSummaries(reminders, input));
   notifications.sort((first, second) => first.fireAt - second.fireAt);
-  if (notifications.length <= capacity) return { notifications, coveredUntil: null };
 
-  const nearest = notifications.slice(0, capacity);
-  markLast(nearest);
-  return { notifications: nearest, coveredUntil: nearest.at(-1)?.date ?? null };
+  const isCut = notifications.splice(capacity).length > 0;
+  // Nag repeats that run out leave no reminder unannounced, so their notice does not end the coverage.
+  const seriesEnd = notifications.find(({ kind, asksToOpenApp }) => asksToOpenApp && kind !== 'nag');
+  const lastCovered = seriesEnd ?? (isCut ? notifications.at(-1) : undefined);
+  if (isCut) markLast(notifications);
+  assignBadgeCounts(notifications, reminders, timeZone.getLocalDateTime(now).date);
+  return { notifications, coveredUntil: lastCovered?.date ?? null };
 }

@@ -6,10 +6,19 @@ export const notifications = {
   actions: {
     done: 'Done',
     snooze: 'Remind tomorrow',
+    stop: 'Stop',
+  },
+  channels: {
+    reminders: 'Reminders',
+    urgent: 'Urgent reminders',
   },
   body: {
     gift: 'Time to get a gift. The birthday is on {{date}}',
-    overdue: 'Due since {{date}}',
+    past: {
+      task: 'Due since {{date}}',
+      birthday: 'The birthday was on {{date}}',
+      contract: 'The last day to cancel was {{date}}',
+    },
     today: {
       task: 'Due today',
       birthday: 'Birthday today',
@@ -24,6 +33,72 @@ export const notifications = {
   banner: {
     title: 'Notifications are off',
     message: 'Rondo can’t remind you.',
-    allow: 'Turn on',
+  },
+  test: {
+    action: 'Send a test notification',
+    sent: 'Test sent. If you see nothing, check Focus or Do Not Disturb.',
+    title: 'Notifications work',
+    body: 'This is how Rondo reminds you.',
+  },
+  health: {
+    working: 'Your reminders will arrive',
+    off: 'Your reminders won’t arrive',
+    inexact: 'Your reminders may be late',
+    incomplete: 'Some reminders won’t arrive',
+  },
+  healthValues: {
+    working: 'On',
+    off: 'Off',
+    inexact: 'May be late',
+    incomplete: 'Incomplete',
+  },
+  details: {
+    off: 'Turn on notifications so that Rondo can remind you.',
+    incomplete_one: 'Your phone refused one notification. Rondo tries again each time you open it.',
+    incomplete_other: 'Your phone refused {{count}} notifications. Rondo tries again each time you open it.',
+    coveredUntil: 'Planned until {{date}}. Rondo plans further whenever you open it or answer a notification.',
+    complete: 'Everything is planned, even while Rondo is closed.',
+  },
+  permissions: {
+    title: 'Permissions',
+    allowed: 'Allowed',
+    turnOn: 'Turn on',
+    actionLabel: '{{name}}: {{action}}',
+    notifications: 'Notifications',
+    notificationsOn: 'With Done and Remind tomorrow.',
+    notificationsOff: 'Needed for every reminder.',
+    exact: 'Exact times',
+    exactOn: 'Reminders arrive to the minute.',
+    exactOff: 'Allow “Alarms & reminders”, or they can be an hour late.',
+    urgent: 'Ring in silent mode',
+  },
+  urgentModes: {
+    alarm: 'Urgent reminders ring like an alarm.',
+    alarmChannel: 'Urgent reminders ring at alarm volume. Samsung phones still mute them in silent mode.',
+    critical: 'Urgent reminders sound as critical alerts.',
+    timeSensitive: 'Urgent reminders arrive as time-sensitive notifications, without sound in silent mode.',
+  },
+  urgentNotice: {
+    title: 'No sound in silent mode',
+    needsPermission: 'Rondo needs your permission to ring.',
+    unsupported: 'This phone doesn’t let Rondo ring then. The notification still arrives.',
+  },
+  upcoming: {
+    title: 'Coming up',
+    empty: 'Nothing is planned. Notifications appear here once a reminder has a date ahead.',
+    time: '{{day}}, {{time}}',
+    kinds: {
+      due: 'Due',
+      early: 'Early notice',
+      gift: 'Gift',
+      snooze: 'Snoozed',
+      nag: 'Repeat',
+      summary: 'If anything is overdue',
+    },
+  },
+  summary: {
+    title: 'Overdue reminders',
+    label: 'Weekly summary',
+    hint: 'One notification on Saturday morning while something is overdue.',
   },
 };
