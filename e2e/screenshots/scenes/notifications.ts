@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
     start: 'empty',
     async run({ page, t, tap, openSettings, scrollToEnd, capture }) {
       await changeSystem(page, { urgentPermission: 'undetermined' });
-      await tap(t('home.addFirst'));
+      await tap(t('home.empty.action'));
       await tap(t('editor.urgent'), 'switch');
       await scrollToEnd();
       await capture('urgent-notice');
