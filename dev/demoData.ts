@@ -63,6 +63,7 @@ function saveContracts({ today, now, saveRecord }: Transaction): void {
       ...fields,
       startDate,
       providerEmail: 'service@example.com',
+      holderName: 'Lena Beispiel',
       noticeDays: 0,
       currency: 'EUR',
       cancelledEndDate: null,

@@ -101,6 +101,7 @@ export const DEMO_BIRTHDAYS = [
 export const DEMO_CONTRACTS = [
   {
     title: 'Gym',
+    contractType: 'gym',
     categoryId: 'category-health',
     provider: 'Example Fitness',
     customerNumber: 'M-20417',
@@ -113,6 +114,7 @@ export const DEMO_CONTRACTS = [
   },
   {
     title: 'Electricity',
+    contractType: 'energy',
     categoryId: 'category-home',
     provider: 'Example Energy',
     customerNumber: '4471 9902',
@@ -125,6 +127,7 @@ export const DEMO_CONTRACTS = [
   },
   {
     title: 'Internet',
+    contractType: 'internet',
     categoryId: null,
     provider: 'Example Telecom',
     customerNumber: 'K-883120',
@@ -137,6 +140,7 @@ export const DEMO_CONTRACTS = [
   },
   {
     title: 'Liability insurance',
+    contractType: 'insurance',
     categoryId: 'category-finance',
     provider: 'Example Insurance',
     customerNumber: 'HV 55-1208',
