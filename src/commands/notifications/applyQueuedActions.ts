@@ -26,11 +26,11 @@ function applyReminderAction(transaction: Transaction, action: ReminderAction): 
   });
 }
 
-async function applyAction(transaction: Transaction, action: QueuedAction): Promise<void> {
+async function applyAction({ services }: AppContext, transaction: Transaction, action: QueuedAction): Promise<void> {
   const { session, now } = transaction;
   if (!(await claimAction(session, action.id, now))) return;
   await pruneAppliedActions(session, now - APPLIED_ACTION_RETENTION_MS);
-  if (action.type === 'create') applyCreateAction(transaction, action);
+  if (action.type === 'create') await applyCreateAction(services, transaction, action);
   else applyReminderAction(transaction, action);
 }
 
@@ -38,7 +38,7 @@ async function applyAction(transaction: Transaction, action: QueuedAction): Prom
 async function processAction(context: AppContext, action: QueuedAction): Promise<void> {
   const { actionQueue, logger } = context.services;
   try {
-    await runTransaction(context, (transaction) => applyAction(transaction, action));
+    await runTransaction(context, (transaction) => applyAction(context, transaction, action));
   } catch (error) {
     logger.logError('applyAction', error);
     if (!(error instanceof AppError)) return;
