@@ -1,2 +1,3 @@
+export * from './birthDate';
 export * from './nextBirthday';
 export * from './person';

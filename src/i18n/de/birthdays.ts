@@ -1,3 +1,77 @@
 import type { birthdays as english } from '../en/birthdays';
 
-export const birthdays: typeof english = {};
+export const birthdays: typeof english = {
+  next: 'Als Nächstes: {{name}}, {{when}}',
+  today: 'heute',
+  tomorrow: 'morgen',
+  nextYear: 'Nächstes Jahr',
+  turns: 'wird',
+  turned_zero: 'am {{date}} geboren',
+  turned_one: 'wurde am {{date}} {{count}} Jahr alt',
+  turned_other: 'wurde am {{date}} {{count}}',
+  leapDay: 'am 29. geboren',
+  searchPlaceholder: 'Name oder Notizen',
+  gift: {
+    reminder: 'Ans Geschenk erinnern',
+    due: 'Geschenk fehlt noch',
+    done: 'Geschenk besorgt',
+    record: 'Ich habe das Geschenk',
+  },
+  empty: {
+    title: 'Noch keine Geburtstage',
+    message:
+      'Trag die Menschen ein, die dir wichtig sind. Rondo kennt ihr Alter und erinnert dich rechtzeitig ans Geschenk.',
+    action: 'Ersten Geburtstag eintragen',
+  },
+  noResults: { title: 'Keine Treffer', message: 'Versuch einen kürzeren Namen.' },
+  detail: {
+    born: 'Geboren',
+    yearUnknown: 'Trag das Jahr ein, um das Alter zu sehen',
+    congratulate: 'Ich habe gratuliert',
+  },
+  editor: {
+    added: 'Geburtstag eingetragen',
+    name: 'Name',
+    namePlaceholder: 'Wer hat Geburtstag?',
+    birthDate: 'Geburtsdatum',
+    day: 'Tag',
+    month: 'Monat',
+    year: 'Jahr',
+    dayPlaceholder: 'TT',
+    monthPlaceholder: 'MM',
+    yearPlaceholder: 'Optional',
+    dateHint: 'Lass das Jahr leer, wenn du es nicht kennst.',
+    preview: '{{date}} · {{when}}',
+    previewWithAge: '{{date}} · wird {{when}} {{age}}',
+    notesPlaceholder: 'Geschenkideen, Größen, Lieblingskuchen',
+    errors: {
+      nameMissing: 'Gib einen Namen ein.',
+      nameTooLong: 'Kürze den Namen auf 120 Zeichen.',
+      dateMissing: 'Gib Tag und Monat ein.',
+      dateInvalid: 'Dieses Datum gibt es nicht. Prüfe Tag und Monat.',
+      yearInvalid: 'Gib ein vierstelliges Jahr ab 1900 ein oder lass es leer.',
+      notLeapYear: 'In diesem Jahr gab es keinen 29. Februar. Prüfe das Jahr.',
+      dateInFuture: 'Dieses Datum liegt in der Zukunft. Prüfe das Jahr.',
+    },
+  },
+  import: {
+    title: 'Aus dem Kalender importieren',
+    subtitle: 'Kalender geben das Geburtsjahr nicht weiter. Du kannst es später ergänzen.',
+    loading: 'Geburtstage werden gesucht',
+    sectionNew: 'Neu',
+    sectionImported: 'Schon in Rondo',
+    selectAll: 'Alle auswählen',
+    selectNone: 'Auswahl aufheben',
+    submit_zero: 'Personen auswählen',
+    submit_one: '{{count}} Geburtstag importieren',
+    submit_other: '{{count}} Geburtstage importieren',
+    imported_one: '{{count}} Geburtstag importiert',
+    imported_other: '{{count}} Geburtstage importiert',
+    empty: {
+      title: 'Keine Geburtstage gefunden',
+      message:
+        'Rondo sucht nach Terminen wie „Annas Geburtstag“. Prüfe in deiner Kalender-App, ob der Geburtstagskalender eingeblendet ist.',
+      action: 'Selbst eintragen',
+    },
+  },
+};

@@ -1,1 +1,42 @@
-export const trash = {};
+export const trash = {
+  paused: {
+    title: 'Paused',
+    subtitle: 'These stay quiet until you resume them.',
+    emptyTitle: 'Nothing is paused',
+    emptyMessage: 'Going away, or out of season? Swipe a reminder on Home and tap Pause.',
+  },
+  archived: {
+    title: 'Archive',
+    subtitle: 'Finished and put away, with their history.',
+    emptyTitle: 'The archive is empty',
+    emptyMessage: 'One-off reminders move here when they are done. You can also archive a reminder from its menu.',
+  },
+  trashed: {
+    title: 'Trash',
+    subtitle: 'Deleted for good after 30 days.',
+    emptyTitle: 'The Trash is empty',
+    emptyMessage: 'Deleted reminders wait here for 30 days, in case you change your mind.',
+  },
+  sections: { task: 'Reminders', birthday: 'Birthdays', contract: 'Contracts' },
+  daysLeft_zero: 'Last day',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  lastDone: 'Done {{date}}',
+  resumeLabel: 'Resume “{{title}}”',
+  restoreLabel: 'Restore “{{title}}”',
+  menuLabel: 'More actions for “{{title}}”',
+  moveToTrash: 'Move to Trash',
+  deletePermanently: 'Delete for good',
+  deleted: 'Deleted for good',
+  confirmDelete: {
+    title: 'Delete for good?',
+    message: 'Its history and attachments are deleted too. This can’t be undone.',
+  },
+  emptyTrash: 'Empty Trash',
+  emptied: 'Trash emptied',
+  confirmEmpty: {
+    title: 'Empty the Trash?',
+    message_one: '{{count}} item is deleted for good, with its history and attachments.',
+    message_other: '{{count}} items are deleted for good, with their history and attachments.',
+  },
+};

@@ -1,3 +1,7 @@
-export function ArchiveScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { InactiveScreen } from './InactiveScreen';
+
+export function ArchiveScreen(): ReactElement {
+  return <InactiveScreen state="archived" />;
 }

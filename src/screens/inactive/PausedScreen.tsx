@@ -1,3 +1,7 @@
-export function PausedScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { InactiveScreen } from './InactiveScreen';
+
+export function PausedScreen(): ReactElement {
+  return <InactiveScreen state="paused" />;
 }

@@ -1,3 +1,7 @@
-export function TrashScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { InactiveScreen } from './InactiveScreen';
+
+export function TrashScreen(): ReactElement {
+  return <InactiveScreen state="trashed" />;
 }
