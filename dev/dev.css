@@ -78,7 +78,7 @@
   padding: 0;
   overflow-y: auto;
 }
-.dev-panel button,
+.dev-panel button:not([role]),
 .dev-panel select,
 .dev-panel input,
 .dev-panel textarea {

@@ -42,6 +42,6 @@ export async function typeText(label: string | RegExp, text: string) {
 }
 
 export async function toggleSwitch(name: string | RegExp) {
-  const control = await screen.findByRole('switch', { name });
-  await runAndSettle(() => fireEvent(control, 'valueChange', !control.props.value));
+  const control = await screen.findByLabelText(name);
+  await runAndSettle(() => fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on)));
 }

@@ -23,7 +23,7 @@ export function DueCard({ reminder }: { reminder: Reminder }): ReactElement {
           progress: computeProgress(reminder, nextDue, today),
           center: <Countdown daysLeft={daysLeft} />,
           label: t(daysLeft < 0 ? 'detail.wasDue' : 'detail.nextDue'),
-          title: joinDayAndMonth(formatDate(nextDue, 'weekdayDayMonth', today)),
+          title: formatDate(nextDue, 'weekdayDayMonth', today),
           caption: scheduleText,
         }
       : {
