@@ -16,6 +16,8 @@ export interface RequestOptions {
   localizer: Localizer;
   timeZone: TimeZone;
   urgentMode: UrgentMode;
+  /** Translated once, because most notifications show it. */
+  genericTitle: string;
 }
 
 type NotificationText = Pick<NotificationPayload, 'title' | 'body'>;
@@ -40,12 +42,13 @@ function describeOccurrence(notification: ReminderNotification, { t, formatDate 
   return t(`notifications.body.${tense}.${reminder.kind}`, { date: dateText });
 }
 
-function getText(notification: PlannedNotification, { settings, localizer }: RequestOptions): NotificationText {
+function getText(notification: PlannedNotification, options: RequestOptions): NotificationText {
+  const { settings, localizer, genericTitle } = options;
   const { t } = localizer;
   if (notification.kind === 'summary') {
     return { title: t('notifications.summaryTitle'), body: t('notifications.summaryBody') };
   }
-  if (settings.lockScreenGeneric) return { title: t('notifications.genericTitle'), body: '' };
+  if (settings.lockScreenGeneric) return { title: genericTitle, body: '' };
   return { title: notification.reminder.title, body: describeOccurrence(notification, localizer) };
 }
 

@@ -53,7 +53,8 @@ async function reconcilePending(context: AppContext, { urgentMode }: NotifierSta
   const snapshot = takeSnapshot(context);
   const { kept, missed } = findLateNotifications(pending, snapshot);
   const plan = computePlan(snapshot, log, MAX_PENDING_NOTIFICATIONS - kept.length);
-  const options = { ...snapshot, urgentMode, localizer: getLocalizer(context.store.getState()) };
+  const localizer = getLocalizer(context.store.getState());
+  const options = { ...snapshot, urgentMode, localizer, genericTitle: localizer.t('notifications.genericTitle') };
   const requests = plan.notifications.map((notification) => buildNotificationRequest(notification, options));
   const expectedIds = new Set([...kept, ...requests].map(({ id }) => id));
 

@@ -31,8 +31,8 @@ export interface PlanWindow {
   today: LocalDate;
   /** Inclusive. */
   lastDate: LocalDate;
-  /** The last occurrence date whose advance notice can fall on or before `lastDate`. */
-  lastOccurrenceDate: LocalDate;
+  /** Caches `lastDate` plus the index in days. Starts empty. */
+  lastOccurrenceDates: LocalDate[];
   timeZone: TimeZone;
   isNaggingEnabled: boolean;
 }
@@ -80,14 +80,26 @@ function listAdvanceNotices(reminder: Reminder, occurrenceDate: LocalDate, timeZ
   return notices;
 }
 
+/** Returns the last occurrence date of `reminder` that can have a notification inside `window`. */
+function getLastOccurrenceDate({ leadDays, person }: Reminder, { lastDate, lastOccurrenceDates }: PlanWindow): LocalDate {
+  const noticeDays = person && person.giftLeadDays > leadDays ? person.giftLeadDays : leadDays;
+  return (lastOccurrenceDates[noticeDays] ??= addDays(lastDate, noticeDays));
+}
+
 function listOccurrenceCandidates(reminder: Reminder, dueDate: LocalDate, window: PlanWindow): Candidate[] {
+  const { today, timeZone } = window;
+  const lastOccurrenceDate = getLastOccurrenceDate(reminder, window);
   const candidates: Candidate[] = [];
   let date: LocalDate | null = dueDate;
-  for (let index = 0; date && date <= window.lastOccurrenceDate && index <= LOOKAHEAD_OCCURRENCE_COUNT; index += 1) {
-    const followingDate = findFollowingOccurrence(reminder, date, window.today);
-    const asksToOpenApp = index === LOOKAHEAD_OCCURRENCE_COUNT && followingDate !== null;
-    candidates.push(...listAdvanceNotices(reminder, date, window.timeZone));
-    candidates.push({ ...createCandidate('due', reminder, date, date), asksToOpenApp });
+  for (let index = 0; date && date <= lastOccurrenceDate && index <= LOOKAHEAD_OCCURRENCE_COUNT; index += 1) {
+    const isLastPlanned = index === LOOKAHEAD_OCCURRENCE_COUNT;
+    const needsFollowingDate: boolean = isLastPlanned || date < lastOccurrenceDate;
+    const followingDate: LocalDate | null = needsFollowingDate ? findFollowingOccurrence(reminder, date, today) : null;
+    if (date >= today) {
+      const due = createCandidate('due', reminder, date, date);
+      due.asksToOpenApp = isLastPlanned && followingDate !== null;
+      candidates.push(due, ...listAdvanceNotices(reminder, date, timeZone));
+    }
     date = followingDate;
   }
   return candidates;
@@ -112,6 +124,11 @@ function createSnoozeCandidate(reminder: Reminder, snoozeDate: LocalDate, dueDat
   const occurrenceDate = getDueDate(reminder, addDays(snoozeDate, -1)) ?? dueDate;
   const isGift = snoozeDate < occurrenceDate && needsGift(reminder, occurrenceDate);
   return createCandidate(isGift ? 'gift' : 'snooze', reminder, occurrenceDate, snoozeDate);
+}
+
+/** A cheap test that excludes most reminders before `listCandidates`. */
+export function canNotifyInWindow(reminder: Reminder, window: PlanWindow): boolean {
+  return reminder.snoozedUntil !== null || reminder.nextDue <= getLastOccurrenceDate(reminder, window);
 }
 
 /** Lists the notifications of one active reminder inside `window`. A snooze suppresses all earlier ones. */

@@ -1,14 +1,14 @@
 import { countDueReminders } from '../agenda';
 import { addDays, type Instant, type LocalDate, type LocalDateTime, type TimeZone } from '../localDate';
-import { MAX_LEAD_DAYS, type Reminder } from '../reminder';
-import { CANDIDATE_KINDS, listCandidates, MAX_NAG_REPEATS, type Candidate, type PlanWindow } from './candidates';
+import type { Reminder } from '../reminder';
+import { CANDIDATE_KINDS, canNotifyInWindow, listCandidates, MAX_NAG_REPEATS, type Candidate, type PlanWindow } from './candidates';
 import { listSummaryTimes } from './overdueSummary';
 
 /** iOS discards pending notifications beyond this count. */
 export const MAX_PENDING_NOTIFICATIONS = 64;
 
 /** The window widens until the plan is full, so distant reminders cost one string comparison each. */
-const WINDOW_LENGTHS_IN_DAYS = [1, 8, 64, 400_000];
+const WINDOW_LENGTHS_IN_DAYS = [0, 2, 8, 64, 400_000];
 
 /** A changed badge count means rescheduling its notification, so only the nearest days carry one. */
 const BADGE_DAY_COUNT = 3;
@@ -98,13 +98,11 @@ function isUpcoming({ fireAt, reminder }: PlannedNotification, input: PlanInput)
 }
 
 function listWindowNotifications(reminders: Reminder[], window: PlanWindow, input: PlanInput): ReminderNotification[] {
-  const noticelessWindow = { ...window, lastOccurrenceDate: window.lastDate };
   const notifications: ReminderNotification[] = [];
   for (const reminder of reminders) {
-    const reminderWindow = reminder.leadDays > 0 || reminder.person ? window : noticelessWindow;
-    if (reminder.nextDue > reminderWindow.lastOccurrenceDate && !reminder.snoozedUntil) continue;
-    for (const candidate of listCandidates(reminder, reminderWindow)) {
-      const notification = { ...candidate, fireAt: window.timeZone.getInstant(candidate) };
+    if (!canNotifyInWindow(reminder, window)) continue;
+    for (const candidate of listCandidates(reminder, window)) {
+      const notification = Object.assign(candidate, { fireAt: window.timeZone.getInstant(candidate) });
       if (isUpcoming(notification, input)) notifications.push(notification);
     }
   }
@@ -118,8 +116,7 @@ function listNearestNotifications(reminders: Reminder[], input: PlanInput, capac
   let notifications: ReminderNotification[] = [];
   for (const dayCount of WINDOW_LENGTHS_IN_DAYS) {
     const lastDate = addDays(today, dayCount);
-    const lastOccurrenceDate = addDays(lastDate, MAX_LEAD_DAYS);
-    const window = { today, lastDate, lastOccurrenceDate, timeZone, isNaggingEnabled };
+    const window = { today, lastDate, lastOccurrenceDates: [], timeZone, isNaggingEnabled };
     notifications = listWindowNotifications(reminders, window, input);
     if (notifications.length > capacity) break;
   }
