@@ -5,7 +5,7 @@ import type { Localizer } from '../../i18n/localizer';
 import type { FireTime, NotificationPayload, NotifierLabels, UrgentMode } from '../../services/notifier/notifier';
 
 export interface NotificationRequest {
-  /** Changes whenever the time or the payload does, so that reconciliation compares identifiers only. */
+  /** Changes with the instant, the wall-clock time and the payload, so that reconciliation compares identifiers only. */
   id: string;
   fireAt: FireTime;
   payload: NotificationPayload;
@@ -86,8 +86,9 @@ export function buildNotificationRequest(
   options: RequestOptions,
 ): NotificationRequest {
   const instant = notification.fireAt;
-  const payload = buildPayload(notification, options);
-  const id = [payload.target?.reminderId ?? 'summary', instant, hashText(JSON.stringify(payload))].join('_');
   // The wall-clock time derives from the instant, so that iOS never receives a time that DST skips.
-  return { id, fireAt: { ...options.timeZone.getLocalDateTime(instant), instant }, payload };
+  const { date, time } = options.timeZone.getLocalDateTime(instant);
+  const payload = buildPayload(notification, options);
+  const id = [payload.target?.reminderId ?? 'summary', instant, hashText(time + JSON.stringify(payload))].join('_');
+  return { id, fireAt: { date, time, instant }, payload };
 }
