@@ -18,6 +18,8 @@ interface SchemeValues {
   laterStrip: string;
   /** Replaces the red tone where that lies too close to the Today strip. */
   overdueTone?: Tone;
+  /** Replaces the usual red where that lies too close to `ring`. */
+  danger?: string;
 }
 
 interface ThemeDefinition extends Record<ColorScheme, SchemeValues> {
@@ -196,6 +198,7 @@ export const THEMES: Record<ColorTheme, ThemeDefinition> = {
       brandTone: { background: '#FFD6B3', text: '#752E08' },
       laterStrip: '#E8DED6',
       overdueTone: { background: '#FFD0D8', text: '#8F132B' },
+      danger: '#B5103C',
     },
     dark: {
       page: '#170F0B',
@@ -210,6 +213,7 @@ export const THEMES: Record<ColorTheme, ThemeDefinition> = {
       brandTone: { background: '#562D0E', text: '#FFC6A3' },
       laterStrip: '#382F29',
       overdueTone: { background: '#551624', text: '#FFBAC4' },
+      danger: '#FF7D9B',
     },
   },
 };

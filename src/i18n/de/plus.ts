@@ -41,7 +41,7 @@ export const plus: typeof english = {
     voice: { title: 'Erinnerungen per Sprache', description: 'Sag, was und wann. Das Diktat bleibt auf diesem Gerät.' },
     themes: {
       title: 'Farben und App-Symbole',
-      description: 'Sechs Farben in Hell und Dunkel und acht Symbole zur Auswahl.',
+      description: 'Sechs Farben, hell und dunkel, acht Symbole.',
     },
   },
   plans: {

@@ -39,7 +39,7 @@ export const plus = {
     voice: { title: 'Reminders by voice', description: 'Say what and when. Dictation stays on this device.' },
     themes: {
       title: 'Colour themes and app icons',
-      description: 'Six themes in light and dark, and eight icons for your home screen.',
+      description: 'Six themes in light and dark, eight icons.',
     },
   },
   plans: {

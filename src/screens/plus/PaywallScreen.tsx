@@ -67,6 +67,7 @@ function PlanOffer({ navigation, route }: PaywallProps): ReactElement {
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
   const products = catalog.status === 'ready' ? catalog.products : [];
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
+  const isOfferShown = catalog.status !== 'unavailable' && notice !== 'pending';
 
   return (
     <StackScreen
@@ -84,11 +85,9 @@ function PlanOffer({ navigation, route }: PaywallProps): ReactElement {
       footer={<PaywallFooter paywall={paywall} product={product} />}
     >
       <PaywallHeader />
-      <FeatureList leadFeature={route.params?.feature} />
+      <FeatureList leadFeature={route.params?.feature} isDetailed={!isOfferShown} />
       {catalog.status === 'loading' && <LoadingState message={t('plus.loading')} />}
-      {product && notice !== 'pending' && (
-        <PlanPicker products={products} selectedId={product.id} onSelect={setSelectedId} />
-      )}
+      {isOfferShown && product && <PlanPicker products={products} selectedId={product.id} onSelect={setSelectedId} />}
       <LegalLinks navigation={navigation} />
     </StackScreen>
   );
@@ -96,12 +95,15 @@ function PlanOffer({ navigation, route }: PaywallProps): ReactElement {
 
 function CurrentPlan({ navigation }: PaywallProps): ReactElement {
   const { t } = useLocalizer();
+  const planDescription = usePlanDescription();
   return (
     <StackScreen dismissal="close">
       <PaywallHeader />
-      <FeatureList />
-      <Banner icon="checkmark-circle" tone="brand" title={t('plus.subscribed')} message={usePlanDescription()} />
-      <ManageSubscriptionRow />
+      <View style={styles.plan}>
+        <Banner icon="checkmark-circle" tone="brand" title={t('plus.subscribed')} message={planDescription} />
+        <ManageSubscriptionRow />
+      </View>
+      <FeatureList isDetailed />
       <LegalLinks navigation={navigation} />
     </StackScreen>
   );
@@ -129,6 +131,7 @@ export function PaywallScreen(props: PaywallProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   headerTexts: { flex: 1 },
+  plan: { marginTop: spacing.xl },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { minHeight: layout.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
   linkLabel: { textDecorationLine: 'underline' },

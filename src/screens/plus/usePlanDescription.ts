@@ -9,5 +9,5 @@ export function usePlanDescription(): string {
   if (plusEntitlement === 'none') return t(hasHadPlus ? 'plus.card.lapsed' : 'plus.card.offer');
   const plan = t(`plus.plans.${plusEntitlement}.status`);
   if (trialEnd === null || trialEnd < today) return plan;
-  return `${plan} · ${t('plus.trial.end', { date: formatDate(trialEnd, 'dayMonth', today) })}`;
+  return `${plan}\n${t('plus.trial.end', { date: formatDate(trialEnd, 'dayMonth', today) })}`;
 }
