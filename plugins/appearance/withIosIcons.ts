@@ -5,6 +5,9 @@ import { IOSConfig, withDangerousMod, withPlugins, withXcodeProject, type Config
 import { getAssetPath, readAsset, writeFiles } from './files';
 import { APP_ICON_NAMES, DEFAULT_APPEARANCE, type AppIconName } from '../../src/domain/appearance';
 
+/** The `xcode` package ships no types. */
+type NativeTargetEntry = [id: string, target: { buildConfigurationList: string }];
+
 const ALTERNATE_ICON_NAMES = APP_ICON_NAMES.filter((name) => name !== DEFAULT_APPEARANCE);
 const VARIANTS = ['light', 'dark', 'tinted'] as const;
 
@@ -54,7 +57,7 @@ const withAlternateIconSets: ConfigPlugin = (config) =>
 /** Set on the app target alone: the widget extension has no such icon sets. */
 const withAlternateIconNames: ConfigPlugin = (config) =>
   withXcodeProject(config, (modConfig) => {
-    const [, appTarget] = IOSConfig.Target.findFirstNativeTarget(modConfig.modResults);
+    const [, appTarget] = IOSConfig.Target.findFirstNativeTarget(modConfig.modResults) as NativeTargetEntry;
     const configurations = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
       modConfig.modResults,
       appTarget.buildConfigurationList,

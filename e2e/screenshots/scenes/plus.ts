@@ -49,7 +49,7 @@ export const scenes: Scene[] = [
       await setBillingState({ purchaseBehavior: 'pending' });
       await tap(trialAction);
       await capture('5-pending');
-      await tap(t('common.done'));
+      await tap(t('plus.acknowledge'));
       await setBillingState({ purchaseBehavior: 'success' });
       await tap(t('plus.title'));
       await tap(trialAction);
@@ -76,9 +76,11 @@ export const scenes: Scene[] = [
     name: 'themes-home',
     hasPlus: true,
     async run({ page, capture }) {
-      for (const colorTheme of COLOR_THEMES) {
-        await page.evaluate((patch) => rondoDev.updateSettings(patch), { colorTheme });
-        await capture(colorTheme);
+      for (const themeMode of ['light', 'dark'] as const) {
+        for (const colorTheme of COLOR_THEMES) {
+          await page.evaluate((patch) => rondoDev.updateSettings(patch), { themeMode, colorTheme });
+          await capture(`${themeMode}-${colorTheme}`);
+        }
       }
       await page.evaluate(() => rondoDev.updateSettings({ colorTheme: 'sky', themeMode: 'dark', trueBlack: true }));
       await capture('true-black');

@@ -8,6 +8,7 @@ export const plus: typeof english = {
   saving: 'Spare {{percent}} %',
   restoreLabel: 'Käufe wiederherstellen',
   activated: 'Rondo Plus ist aktiv. Danke!',
+  acknowledge: 'Verstanden',
   subscribed: 'Du hast Rondo Plus',
   manage: 'Abo verwalten',
   manageHint: { appStore: 'Im App Store ändern oder kündigen', googlePlay: 'Bei Google Play ansehen oder kündigen' },

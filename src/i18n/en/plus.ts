@@ -6,6 +6,7 @@ export const plus = {
   saving: 'Save {{percent}}%',
   restoreLabel: 'Restore purchases',
   activated: 'Rondo Plus is active. Thank you!',
+  acknowledge: 'Got it',
   subscribed: 'You have Rondo Plus',
   manage: 'Manage subscription',
   manageHint: { appStore: 'Change or cancel it in the App Store', googlePlay: 'View or cancel it in Google Play' },

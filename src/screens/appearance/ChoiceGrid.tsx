@@ -15,6 +15,7 @@ interface ChoiceGridProps<Name> {
   label: string;
   names: readonly Name[];
   selectedName: Name | null;
+  /** Fewer are shown when large text widens the names. */
   columnCount: number;
   /** The corner radius of what `renderArt` draws, which the selection ring follows. */
   artRadius: number;
@@ -50,7 +51,7 @@ export function ChoiceGrid<Name extends AppIconName>(props: ChoiceGridProps<Name
             onPress={() => handlePress(name)}
             pressedScale={0.92}
             // Rounded down, so that a row never exceeds 100 % and wraps early.
-            style={[styles.choice, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+            style={[styles.choice, { minWidth: `${Math.floor(1000 / columnCount) / 10}%` }]}
           >
             <View
               style={[
@@ -64,7 +65,6 @@ export function ChoiceGrid<Name extends AppIconName>(props: ChoiceGridProps<Name
             <Text
               variant="caption"
               color={isSelected ? 'text' : 'textSecondary'}
-              numberOfLines={1}
               style={isSelected && styles.selectedName}
             >
               {getDisplayName(name)}
@@ -78,7 +78,7 @@ export function ChoiceGrid<Name extends AppIconName>(props: ChoiceGridProps<Name
 
 const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg, marginTop: spacing.xs },
-  choice: { alignItems: 'center', gap: spacing.xxs },
+  choice: { flexGrow: 1, alignItems: 'center', gap: spacing.xxs },
   ring: { padding: RING_GAP, borderWidth: RING_WIDTH, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.text },
   selectedName: { fontWeight: '600' },

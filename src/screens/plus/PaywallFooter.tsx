@@ -57,7 +57,7 @@ export function PaywallFooter({ paywall, product }: { paywall: Paywall; product?
   const notice = paywall.notice ?? (isUnavailable ? 'unavailable' : null);
 
   function renderAction(): ReactElement | null {
-    if (notice === 'pending') return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
+    if (notice === 'pending') return <Button label={t('plus.acknowledge')} onPress={() => navigation.goBack()} />;
     if (isUnavailable) return <Button label={t('common.tryAgain')} onPress={paywall.reloadCatalog} />;
     return product ? <PurchaseButton paywall={paywall} product={product} /> : null;
   }
