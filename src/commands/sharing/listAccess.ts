@@ -1,11 +1,15 @@
 import { AppError } from '../../domain/appError';
 import { getFeatureAccess } from '../../domain/plus';
+import { isOwnerLapsed } from '../../domain/sharing/channel';
 import type { AppState } from '../../store/appStore';
 
-/** A shared list takes no new reminders after its owner's Plus has lapsed. */
-export function acceptsNewReminders({ lists, settings }: AppState, listId: string): boolean {
+/** A shared list takes no new reminders from any member after its owner's Plus has lapsed. */
+export function acceptsNewReminders({ lists, settings, sync }: AppState, listId: string): boolean {
   const list = lists.get(listId);
-  return !list?.shareId || !list.ownerIsMe || getFeatureAccess('sharing', settings) === 'available';
+  if (!list?.shareId) return true;
+  if (list.ownerIsMe) return getFeatureAccess('sharing', settings) === 'available';
+  const share = sync.channels.get(list.shareId)?.share;
+  return !share || !isOwnerLapsed(share);
 }
 
 export function requireWritableList(state: AppState, listId: string): void {
