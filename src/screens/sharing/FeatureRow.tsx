@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { spacing, type ToneName } from '../../theme';
+
+interface FeatureRowProps {
+  icon: IconName;
+  tone: ToneName;
+  title: string;
+  hint: string;
+}
+
+export function FeatureRow({ icon, tone, title, hint }: FeatureRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text variant="row">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg, paddingVertical: spacing.md },
+  texts: { flex: 1 },
+});
