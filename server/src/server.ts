@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyError, type FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 
 import type { ServerConfig } from './config';
@@ -88,7 +88,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = await openDatabase(options.databaseUrl);
   const app = fastify({
     logger: { level: options.logLevel, stream: options.logStream },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: proxyHopCount > 0 && ((_address, hop) => hop < proxyHopCount),
