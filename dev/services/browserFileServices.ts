@@ -3,6 +3,7 @@ import type { FileStore } from '../../src/services/fileStore/fileStore';
 import type { Services } from '../../src/services/services';
 import type { SharedFile } from '../../src/services/shareSheet/shareSheet';
 import type { FakeServices } from '../../test/fakes/fakeServices';
+import { storageFaults } from '../storageFaults';
 
 const CACHE_NAME = 'rondo-files';
 
@@ -48,7 +49,10 @@ function createBrowserFileStore(): FileStore {
       if (!response) throw new Error(`File ${path} does not exist`);
       return new Uint8Array(await response.arrayBuffer());
     },
-    writeFile: async (path, bytes) => (await cache).put(`/${path}`, new Response(new Uint8Array(bytes))),
+    async writeFile(path, bytes) {
+      if (storageFaults.getState().isDiskFull) throw new Error(`No space is left for ${path}`);
+      await (await cache).put(`/${path}`, new Response(new Uint8Array(bytes)));
+    },
     deleteFile: async (path) => void (await (await cache).delete(`/${path}`)),
     async listFileNames(directory) {
       const prefix = `/${directory}/`;
