@@ -42,6 +42,7 @@ async function addDailyBackups(page: Page, dayCount: number) {
     await page.evaluate(async (date) => {
       rondoDev.fakes.clock.setLocalTime(date, '07:42');
       await rondoDev.refreshApp();
+      rondoDev.fakes.notifier.state.setState({ delivered: [] });
     }, `2027-01-${day}`);
   }
 }

@@ -15,7 +15,6 @@ export const backups = {
   restoreLabel: 'Restore {{time}}, {{details}}',
   backUpNow: 'Back up now',
   backedUp: 'Backed up',
-  nothingToBackUp: 'There is nothing to back up yet.',
   emptyTitle: 'No backups yet',
   emptyMessage: 'Once you have a reminder, Rondo backs up every day and keeps the last 7.',
   loadErrorTitle: 'Backups can’t be read right now',
@@ -25,7 +24,7 @@ export const backups = {
   transferHint: 'Backups are lost with this device. An export opens on any other.',
   confirmTitle: 'Restore this backup?',
   confirmMessage:
-    'Your reminders go back to how they were: {{time}}. Shared lists stay as they are. Rondo first backs up what you have now.',
+    'Your reminders go back to this backup ({{time}}). Shared lists stay as they are. Rondo first backs up what you have now.',
   restored: 'Backup restored',
   restoreErrors: {
     damaged: 'This backup is damaged. Nothing was changed.',
@@ -55,7 +54,7 @@ export const backups = {
     omittedFiles_other: '{{count}} attachments are not included',
     omittedFilesMessage: 'Only files that open on this device can be exported.',
     exportAgain: 'Export again',
-    importTitle: 'Bring your reminders here',
+    importTitle: 'Import your reminders',
     importMessage:
       'Choose the file from your old phone. It is added to what is here; shared lists arrive as private copies.',
     chooseFile: 'Choose export file',
@@ -88,7 +87,8 @@ export const backups = {
     problems: {
       keyStoreUnavailable: {
         title: 'Your reminders are still locked',
-        message: 'The device didn’t hand over their key. Nothing is lost. Unlock or restart it, then try again.',
+        message:
+          'Rondo can’t read their key right now. Nothing is lost. Unlock or restart your device, then try again.',
       },
       keyMissing: {
         title: 'The key to your reminders is missing',
@@ -103,14 +103,14 @@ export const backups = {
         message: 'The file may be damaged. Rondo keeps it as it is. Try again, or go back to a backup.',
       },
     },
-    retryFailed: 'That didn’t help yet.',
+    retryFailed: 'They still won’t open.',
     noBackups: 'This device has no backup that can be opened.',
     otherOptions: 'Other options',
     importFile: 'Import an export file',
     importFileHint: 'Made with “Move to a new phone”',
     importMessage: 'Choose an export file. Rondo then starts again with what is in it.',
     startFresh: 'Start with an empty app',
-    confirmRestoreMessage: 'Your reminders go back to how they were: {{time}}. Later changes are not included.',
+    confirmRestoreMessage: 'Your reminders go back to this backup ({{time}}). Later changes are not included.',
     confirmFreshTitle: 'Start with an empty app?',
     confirmFreshMessage:
       'Your reminders will no longer show or ring. Backups stay in Settings until newer ones replace them.',

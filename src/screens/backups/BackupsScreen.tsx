@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { BackupRow } from './BackupRow';
 import { describeBackupTime, describeRestoreError } from './describeBackup';
 import { LatestBackupCard } from './LatestBackupCard';
+import { selectHasItems } from './selectHasItems';
 import { useBackupListing } from './useBackupListing';
 import { createBackup } from '../../commands/backups/createBackup';
 import { restoreBackup } from '../../commands/backups/restoreBackup';
@@ -14,7 +15,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
 import type { Backup } from '../../domain/backup';
-import { useAppContext } from '../../hooks/useAppState';
+import { useAppContext, useAppState } from '../../hooks/useAppState';
 import { useCommand } from '../../hooks/useCommand';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useShowToast } from '../../hooks/useToast';
@@ -27,6 +28,7 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>): ReactElem
   const { t } = localizer;
   const { runCommand } = useCommand();
   const showToast = useShowToast();
+  const hasItems = useAppState(selectHasItems);
   const [listing, reloadListing] = useBackupListing();
   const [isBackingUp, setIsBackingUp] = useState(false);
   const [restoringBackup, setRestoringBackup] = useState<Backup | null>(null);
@@ -36,8 +38,7 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>): ReactElem
     const outcome = await runCommand(() => createBackup(context, 'manual'));
     setIsBackingUp(false);
     reloadListing();
-    if (!outcome.isSuccess) return;
-    showToast({ message: t(outcome.value ? 'backups.backedUp' : 'backups.nothingToBackUp'), isError: !outcome.value });
+    if (outcome.isSuccess && outcome.value) showToast({ message: t('backups.backedUp') });
   }
 
   async function confirmRestore(backup: Backup): Promise<void> {
@@ -80,7 +81,7 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>): ReactElem
 
   const { backups, unreadableFiles } = listing.value;
   const [latestBackup] = backups;
-  const footer = (
+  const footer = hasItems && (
     <Button
       label={t('backups.backUpNow')}
       isBusy={isBackingUp}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { PASSPHRASE_INPUT_PROPS } from './passphraseInput';
+import { selectHasItems } from './selectHasItems';
 import { TransferProgressView } from './TransferProgressView';
 import { exportData, type ExportResult, type TransferProgress } from '../../commands/backups/exportData';
 import { Banner } from '../../components/Banner';
@@ -38,7 +39,7 @@ function ExportSummary({ result, onRepeat }: { result: ExportResult; onRepeat: (
 export function ExportPanel({ onBusyChange }: { onBusyChange: (isBusy: boolean) => void }): ReactElement {
   const { t } = useLocalizer();
   const { runCommand } = useCommand();
-  const isEmpty = useAppState(({ reminders, templates }) => reminders.size + templates.size === 0);
+  const hasItems = useAppState(selectHasItems);
   const [passphrase, setPassphrase] = useState('');
   const [repetition, setRepetition] = useState('');
   const [isShown, setIsShown] = useState(false);
@@ -61,7 +62,7 @@ export function ExportPanel({ onBusyChange }: { onBusyChange: (isBusy: boolean) 
 
   if (progress) return <TransferProgressView progress={progress} />;
   if (result) return <ExportSummary result={result} onRepeat={() => setResult(null)} />;
-  if (isEmpty) {
+  if (!hasItems) {
     return (
       <EmptyState
         icon="share-outline"

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ExportPanel } from './ExportPanel';
 import { ImportPanel } from './ImportPanel';
+import { selectHasItems } from './selectHasItems';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackScreen } from '../../components/StackScreen';
 import { useAppState } from '../../hooks/useAppState';
@@ -12,8 +13,8 @@ const DIRECTIONS = ['export', 'import'] as const;
 
 export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactElement {
   const { t } = useLocalizer();
-  const hasReminders = useAppState((state) => state.reminders.size > 0);
-  const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>(hasReminders ? 'export' : 'import');
+  const hasItems = useAppState(selectHasItems);
+  const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>(hasItems ? 'export' : 'import');
   const [isBusy, setIsBusy] = useState(false);
 
   return (
