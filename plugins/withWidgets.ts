@@ -67,6 +67,7 @@ const withAppIntents: ConfigPlugin = (config) =>
 
     for (const file of [...APP_SOURCE_FILES, ...APP_RESOURCE_FILES]) {
       const filepath = `${intentsDirectory}/${file}`;
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- The xcode package has no type declarations.
       const options = { filepath, groupName: path.dirname(filepath), project: modConfig.modResults };
       ensureGroupRecursively(options.project, options.groupName);
       if (APP_SOURCE_FILES.includes(file)) addBuildSourceFileToGroup(options);

@@ -45,7 +45,7 @@ function HomeScreenWidgets({ environment: { fakes }, onQueued }: ControlProps): 
 }
 
 function AssistantControls({ environment: { fakes }, onQueued }: ControlProps): ReactElement {
-  const [text, setText] = useState('Change the water filter every 3 months');
+  const [text, setText] = useState('Oil the bike chain every 4 weeks');
   const [answer, setAnswer] = useState('');
   return (
     <>

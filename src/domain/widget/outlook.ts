@@ -1,5 +1,5 @@
 import { compareEntries, createEntry, getFirstAgendaDate, type AgendaEntry } from '../agenda';
-import { addDays, type LocalDate } from '../localDate';
+import { addDays, getLaterDate, type LocalDate } from '../localDate';
 import { getActiveSnooze, getDueDate, type Reminder } from '../reminder';
 import type { DueCount, ItemStatus } from './snapshot';
 
@@ -34,14 +34,22 @@ function addCountChange(changes: CountChanges, date: LocalDate, change: number):
   changes.set(date, (changes.get(date) ?? 0) + change);
 }
 
-/** Records the dates on which `entry` starts and stops being due. */
+function isBeforeAgenda({ reminder, dueDate }: AgendaEntry, date: LocalDate): boolean {
+  return date < (getFirstAgendaDate(reminder, dueDate) ?? date);
+}
+
+function addSingleDay(changes: CountChanges, date: LocalDate): void {
+  addCountChange(changes, date, 1);
+  addCountChange(changes, addDays(date, 1), -1);
+}
+
+/** A task stays due from its date on. A birthday, a contract deadline and a snoozed early notice are due for one day. */
 function addCountChanges(changes: CountChanges, entry: AgendaEntry, today: LocalDate): void {
   const { reminder, dueDate, listedDate } = entry;
-  addCountChange(changes, listedDate < today ? today : listedDate, 1);
-  const isTask = reminder.kind === 'task';
-  const isSnoozedEarly = listedDate < dueDate;
-  if (isSnoozedEarly || !isTask) addCountChange(changes, addDays(listedDate, 1), -1);
-  if (isSnoozedEarly) addCountChanges(changes, { ...entry, listedDate: dueDate }, today);
+  if (listedDate < dueDate && !isBeforeAgenda(entry, listedDate)) addSingleDay(changes, listedDate);
+  const startDate = getLaterDate(listedDate, dueDate);
+  if (reminder.kind === 'task') addCountChange(changes, getLaterDate(startDate, today), 1);
+  else if (startDate === dueDate) addSingleDay(changes, dueDate);
 }
 
 function accumulateCounts(changes: CountChanges): DueCount[] {
@@ -74,10 +82,11 @@ export function getListedDate({ reminder, dueDate }: AgendaEntry, date: LocalDat
 
 /** Returns how `entry` appears on `date` if nothing changes until then. */
 export function getItemStatus(entry: AgendaEntry, date: LocalDate): ItemStatus {
+  const hasPassed = entry.reminder.kind !== 'task' && date > entry.dueDate;
+  if (hasPassed || isBeforeAgenda(entry, date)) return 'hidden';
   const listedDate = getListedDate(entry, date);
   if (listedDate === date) return 'due';
-  if (listedDate < date) return entry.reminder.kind === 'task' ? 'late' : 'hidden';
-  return (getFirstAgendaDate(entry.reminder, entry.dueDate) ?? date) <= date ? 'upcoming' : 'hidden';
+  return listedDate < date ? 'late' : 'upcoming';
 }
 
 /** Lists `today` and the later dates on which the status or the caption of `entry` can change. */

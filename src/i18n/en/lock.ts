@@ -1,6 +1,6 @@
 export const lock = {
   title: 'Rondo is locked',
-  message: 'Your reminders are hidden. They still ring on time.',
+  message: 'Your reminders are hidden, and still ring on time.',
   unlock: 'Unlock',
   methods: {
     face: 'Use face unlock or your passcode',

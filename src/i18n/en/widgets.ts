@@ -61,7 +61,7 @@ export const widgets = {
     storage: 'Stored encrypted',
     storageHint: 'Rondo works out the schedule on this device.',
     lock: 'App lock applies',
-    lockHint: 'With app lock on, the assistant never learns a title.',
+    lockHint: 'With app lock on, Rondo gives the assistant no titles.',
     unreadableTitle: 'Spoken reminder that could not be read',
   },
 };

@@ -14,14 +14,14 @@ import {
   type WidgetSize,
   type WidgetSnapshot,
 } from '../../domain/widget';
-import { radius, spacing } from '../../theme';
+import { layout, radius, spacing } from '../../theme';
 import type { ColorScheme } from '../../theme/palettes';
 
-/** Sizes on a 390-point phone. A widget does not grow with the text size. */
+/** Typical sizes on a phone, with room for full touch targets. A preview grows with the text size. */
 const WIDGET_FRAMES = {
-  small: { width: 158, height: 158 },
-  medium: { width: 338, height: 158 },
-  large: { width: 338, height: 354 },
+  small: { width: 184, minHeight: 184 },
+  medium: { width: 338, minHeight: 184 },
+  large: { width: 338, minHeight: 354 },
 } as const;
 
 interface WidgetHandlers {
@@ -46,26 +46,20 @@ function Row({ row: { item, phase }, size, palette, onTick, onOpenUrl }: RowProp
   const isSmall = size === 'small';
   const isLate = phase.status === 'late';
   const tickButton = (
-    <Pressable aria-label={item.tickLabel} onPress={() => onTick(item)} style={styles.tickButton}>
+    <Pressable aria-label={item.tickLabel} onPress={() => onTick(item)} style={styles.button}>
       <View style={[styles.tickBox, { borderColor: palette.outline }]} />
     </Pressable>
   );
   const title = (
-    <Text
-      variant="label"
-      allowFontScaling={false}
-      numberOfLines={isSmall ? 3 : 1}
-      style={[size === 'medium' && styles.fill, { color: palette.text }]}
-    >
+    <Text variant={isSmall ? 'button' : 'label'} numberOfLines={isSmall ? 3 : 1} style={{ color: palette.text }}>
       {item.title}
     </Text>
   );
   const caption = (
     <Text
       variant="small"
-      allowFontScaling={false}
       numberOfLines={isSmall ? 2 : 1}
-      style={[size === 'medium' && styles.sideCaption, { color: isLate ? palette.danger : palette.secondaryText }]}
+      style={{ color: isLate ? palette.danger : palette.secondaryText }}
     >
       {phase.caption}
     </Text>
@@ -85,9 +79,9 @@ function Row({ row: { item, phase }, size, palette, onTick, onOpenUrl }: RowProp
     );
   }
   return (
-    <View style={[styles.line, styles.row, { height: `${100 / WIDGET_ROW_COUNTS[size]}%` }]}>
+    <View style={[styles.line, styles.row, size === 'large' && styles.largeRow]}>
       {tickButton}
-      <Pressable onPress={() => onOpenUrl(item.url)} style={[styles.fill, size === 'medium' && styles.line]}>
+      <Pressable onPress={() => onOpenUrl(item.url)} style={styles.link}>
         {title}
         {caption}
       </Pressable>
@@ -110,11 +104,11 @@ export function WidgetPreview({ snapshot, content, size, colorScheme, ...handler
   return (
     <View style={[styles.widget, WIDGET_FRAMES[size], { backgroundColor: palette.background }]}>
       <View style={[styles.line, styles.header, { backgroundColor: palette.header }]}>
-        <Text variant="button" allowFontScaling={false} numberOfLines={1} style={[styles.fill, headerColor]}>
+        <Text variant="button" numberOfLines={1} style={[styles.fill, headerColor]}>
           {content.heading}
         </Text>
         {content.dueCount > 0 && (
-          <Text variant="label" allowFontScaling={false} style={headerColor}>
+          <Text variant="label" style={headerColor}>
             {content.dueCount}
           </Text>
         )}
@@ -122,7 +116,7 @@ export function WidgetPreview({ snapshot, content, size, colorScheme, ...handler
           <Pressable
             aria-label={snapshot.texts.addLabel}
             onPress={() => handlers.onOpenUrl(ADD_URL)}
-            style={styles.add}
+            style={[styles.button, styles.add]}
           >
             <Icon name="add" color={palette.headerText} />
           </Pressable>
@@ -135,11 +129,7 @@ export function WidgetPreview({ snapshot, content, size, colorScheme, ...handler
         {rows.length === 0 && (
           <View style={styles.message}>
             <Icon name={getMessageIcon(snapshot)} size={26} color={palette.secondaryText} />
-            <Text
-              variant="caption"
-              allowFontScaling={false}
-              style={[styles.centered, { color: palette.secondaryText }]}
-            >
+            <Text variant="caption" style={[styles.centered, { color: palette.secondaryText }]}>
               {content.message}
             </Text>
           </View>
@@ -153,15 +143,22 @@ const styles = StyleSheet.create({
   widget: { maxWidth: '100%', overflow: 'hidden', borderRadius: radius.sheet },
   fill: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  header: { height: 38, paddingHorizontal: spacing.xl },
-  add: { width: 40, height: 38, marginRight: -spacing.lg, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, paddingVertical: spacing.xs },
+  header: { minHeight: layout.touchTarget, paddingHorizontal: spacing.xl },
+  add: { marginRight: -spacing.lg },
+  body: { flexGrow: 1, paddingVertical: spacing.xs },
   row: { paddingLeft: spacing.xs, paddingRight: spacing.xl },
-  smallRow: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.lg, paddingBottom: spacing.xs },
-  smallTitle: { flex: 1, paddingLeft: spacing.lg, paddingTop: spacing.sm },
-  sideCaption: { maxWidth: '45%', marginLeft: spacing.md },
-  tickButton: { width: 44, height: 36, alignItems: 'center', justifyContent: 'center' },
+  link: { flex: 1, justifyContent: 'center', minHeight: layout.touchTarget },
+  largeRow: { minHeight: 50 },
+  smallRow: { flexGrow: 1, paddingLeft: spacing.xs, paddingRight: spacing.lg, paddingBottom: spacing.xs },
+  smallTitle: { flexGrow: 1, minHeight: layout.touchTarget, paddingLeft: spacing.lg, paddingTop: spacing.sm },
+  button: { width: layout.touchTarget, height: layout.touchTarget, alignItems: 'center', justifyContent: 'center' },
   tickBox: { width: 22, height: 22, borderWidth: 2, borderRadius: 7 },
-  message: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
   centered: { textAlign: 'center' },
 });
