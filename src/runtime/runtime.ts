@@ -33,6 +33,8 @@ function createRuntime(context: AppContext): Runtime {
   async function refresh(): Promise<void> {
     updateEnvironment(context);
     for (const stage of stages) await Promise.all(stage.map((subscriber) => subscriber.refresh()));
+    // A background task ends when this resolves, so it also waits for the runs that a pulled change triggered.
+    await Promise.all(stages.flat().map((subscriber) => subscriber.waitUntilIdle()));
   }
 
   const subscriptions = [

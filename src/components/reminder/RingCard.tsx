@@ -67,7 +67,7 @@ export function RingCard({ progress, isAlert, center, label, title, caption }: R
           {label}
         </Text>
         <Text variant="heading" maxFontSizeMultiplier={1.2}>
-          {title}
+          {joinDayAndMonth(title)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {caption}

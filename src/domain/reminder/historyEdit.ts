@@ -24,7 +24,8 @@ export function applyHistoryEdit(
   history: readonly Completion[],
 ): Reminder {
   const lastDoneOn = sortHistory(history).find(({ kind }) => kind === 'done')?.doneOn ?? null;
-  const updated = { ...reminder, lastDoneOn };
+  const giftDoneFor = sortHistory(history).find(({ kind }) => kind === 'gift')?.dueOn ?? null;
+  const updated = { ...reminder, lastDoneOn, person: reminder.person && { ...reminder.person, giftDoneFor } };
   const previousLatest = findLatestEntry(previousHistory);
   const latest = findLatestEntry(history);
   if (!previousLatest || latest === previousLatest) return updated;
