@@ -9,7 +9,13 @@ export interface ContractDates {
   nextCancellationDay: LocalDate | null;
 }
 
-export function getTermEnd(terms: ContractTerms, renewalCount: number): LocalDate {
+/** A cancellation that arrives by `cancellationDay` ends the contract on `termEnd`. */
+export interface Deadline {
+  cancellationDay: LocalDate;
+  termEnd: LocalDate;
+}
+
+function getTermEnd(terms: ContractTerms, renewalCount: number): LocalDate {
   return addDays(addMonths(terms.startDate, terms.minTermMonths + renewalCount * terms.renewalMonths), -1);
 }
 
@@ -25,10 +31,14 @@ function countRenewals(terms: ContractTerms, today: LocalDate): number {
   return getTermEnd(terms, renewalCount) < today ? renewalCount + 1 : renewalCount;
 }
 
-function findNextCancellationDay(terms: ContractTerms, renewalCount: number, today: LocalDate): LocalDate | null {
-  const cancellationDay = getCancellationDay(terms, renewalCount);
-  if (cancellationDay >= today) return cancellationDay;
-  return terms.renewalMonths === 0 ? null : findNextCancellationDay(terms, renewalCount + 1, today);
+/** Returns the first deadline on or after `date`, or `null` when the contract has no further one. */
+export function findNextDeadline(terms: ContractTerms, date: LocalDate): Deadline | null {
+  let renewalCount = countRenewals(terms, date);
+  while (getCancellationDay(terms, renewalCount) < date) {
+    if (terms.renewalMonths === 0) return null;
+    renewalCount += 1;
+  }
+  return { cancellationDay: getCancellationDay(terms, renewalCount), termEnd: getTermEnd(terms, renewalCount) };
 }
 
 export function computeContractDates({ terms, today }: { terms: ContractTerms; today: LocalDate }): ContractDates {
@@ -36,6 +46,6 @@ export function computeContractDates({ terms, today }: { terms: ContractTerms; t
   return {
     termEnd: getTermEnd(terms, renewalCount),
     lastCancellationDay: getCancellationDay(terms, renewalCount),
-    nextCancellationDay: findNextCancellationDay(terms, renewalCount, today),
+    nextCancellationDay: findNextDeadline(terms, today)?.cancellationDay ?? null,
   };
 }

@@ -1,2 +1,4 @@
 export * from './contract';
 export * from './contractDates';
+export * from './money';
+export * from './noticePeriod';
