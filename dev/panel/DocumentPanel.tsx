@@ -38,7 +38,11 @@ export function DocumentPanel({ environment }: PanelProps): ReactElement {
         value={mode}
         onChange={(newMode) => documentReader.state.setState({ mode: newMode })}
       />
-      <Toggle label="Mail account" isOn={hasAccount} onChange={(isOn) => mailComposer.state.setState({ hasAccount: isOn })} />
+      <Toggle
+        label="Mail account"
+        isOn={hasAccount}
+        onChange={(isOn) => mailComposer.state.setState({ hasAccount: isOn })}
+      />
       {lastDraft && (
         <pre style={{ whiteSpace: 'pre-wrap' }}>
           {`To: ${lastDraft.recipient}\nSubject: ${lastDraft.subject}\n\n${lastDraft.body}`}

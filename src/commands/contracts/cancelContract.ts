@@ -20,7 +20,11 @@ function saveCancelledEndDate(
 }
 
 /** Stops the contract's reminders. It counts towards the totals until `endDate`, inclusive. */
-export function markContractCancelled(context: AppContext, reminderId: string, endDate: LocalDate): Promise<Commit<void>> {
+export function markContractCancelled(
+  context: AppContext,
+  reminderId: string,
+  endDate: LocalDate,
+): Promise<Commit<void>> {
   return saveCancelledEndDate(context, reminderId, endDate);
 }
 

@@ -7,7 +7,8 @@ import { requireFeature } from '../requireFeature';
 export const MAX_DOCUMENT_BYTES = 20 * 1024 * 1024;
 
 export type DocumentSource = 'file' | 'library' | 'camera';
-export type DocumentFailure = 'cameraDenied' | 'tooLarge' | 'unsupportedType' | 'passwordProtected' | 'unreadable' | 'noText' | 'noFields';
+export type DocumentFailure =
+  'cameraDenied' | 'tooLarge' | 'unsupportedType' | 'passwordProtected' | 'unreadable' | 'noText' | 'noFields';
 
 export type DocumentResult =
   | { status: 'extracted'; fields: ExtractedFields }
@@ -24,7 +25,10 @@ function pickFile({ filePicker }: Services, source: DocumentSource): Promise<Pic
   return source === 'file' ? filePicker.pickDocument([PDF_TYPE, 'image/*']) : filePicker.pickPhoto(source);
 }
 
-async function readFields({ documentReader }: Services, { uri, mimeType, sizeBytes }: PickedFile): Promise<DocumentResult> {
+async function readFields(
+  { documentReader }: Services,
+  { uri, mimeType, sizeBytes }: PickedFile,
+): Promise<DocumentResult> {
   if (sizeBytes > MAX_DOCUMENT_BYTES) return createFailure('tooLarge');
   if (mimeType !== PDF_TYPE && !mimeType.startsWith('image/')) return createFailure('unsupportedType');
   const result = await documentReader.readText({ uri, kind: mimeType === PDF_TYPE ? 'pdf' : 'image' });
@@ -35,7 +39,10 @@ async function readFields({ documentReader }: Services, { uri, mimeType, sizeByt
 }
 
 /** Lets the user pick a document and extracts its contract fields. Neither the file nor its text is kept. */
-export async function readContractDocument({ services, store }: AppContext, source: DocumentSource): Promise<DocumentResult> {
+export async function readContractDocument(
+  { services, store }: AppContext,
+  source: DocumentSource,
+): Promise<DocumentResult> {
   requireFeature(store.getState(), 'contracts');
   const pick = await pickFile(services, source);
   if (pick.status === 'cancelled') return { status: 'cancelled' };

@@ -3,11 +3,25 @@ import * as z from 'zod/mini';
 import { createRangeSchema, localDateSchema } from '../valueSchemas';
 
 export const COST_PERIODS = ['month', 'quarter', 'year'] as const;
-export const CONTRACT_TYPES = ['mobile', 'internet', 'energy', 'insurance', 'gym', 'media', 'housing', 'travel'] as const;
+export const CONTRACT_TYPES = [
+  'mobile',
+  'internet',
+  'energy',
+  'insurance',
+  'gym',
+  'media',
+  'housing',
+  'travel',
+] as const;
 export const MAX_TERM_MONTHS = 600;
 export const MAX_RENEWAL_MONTHS = 120;
 export const MAX_NOTICE_DAYS = 730;
 export const MAX_NOTICE_MONTHS = 24;
+
+/** Accepts any code with the form of ISO 4217. */
+export function isCurrencyCode(code: string): boolean {
+  return /^[A-Z]{3}$/.test(code);
+}
 
 export const contractTermsSchema = z.object({
   startDate: localDateSchema,
@@ -30,8 +44,7 @@ export const contractSchema = z.extend(contractTermsSchema, {
   /** A decimal string such as `39.99`. */
   cost: z.string().check(z.regex(/^\d+(\.\d+)?$/)),
   costPeriod: z.enum(COST_PERIODS),
-  /** An ISO 4217 code. */
-  currency: z.string().check(z.regex(/^[A-Z]{3}$/)),
+  currency: z.string().check(z.refine(isCurrencyCode)),
   /** The last day of a cancelled contract; `null` until it is marked as cancelled. */
   cancelledEndDate: z.nullable(localDateSchema),
 });

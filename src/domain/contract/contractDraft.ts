@@ -2,7 +2,14 @@ import * as z from 'zod/mini';
 
 import type { LocalDate } from '../localDate';
 import { createEmptyDraft, validateDraft, type ReminderDraft } from '../reminder';
-import { contractSchema, contractTermsSchema, type ContractTerms, type ContractType, type CostPeriod } from './contract';
+import {
+  contractSchema,
+  contractTermsSchema,
+  isCurrencyCode,
+  type ContractTerms,
+  type ContractType,
+  type CostPeriod,
+} from './contract';
 import { findNextDeadline } from './contractDates';
 import type { ContractReminder } from './contractStatus';
 import { parseAmount } from './money';
@@ -69,7 +76,7 @@ const contractDraftSchema = z.object({
     z.refine((cost) => parseAmount(cost).status !== 'ambiguous', 'costAmbiguous'),
     z.refine((cost) => cost === '' || parseAmount(cost).status !== 'invalid', 'costInvalid'),
   ),
-  currency: z.string().check(z.regex(/^[A-Z]{3}$/, 'currencyInvalid')),
+  currency: z.string().check(z.refine(isCurrencyCode, 'currencyInvalid')),
 });
 
 export function createEmptyContractDraft(today: LocalDate, currency: string): ContractDraft {

@@ -9,9 +9,11 @@ export interface Duration {
   after: string;
 }
 
-const GERMAN_NUMBERS = `ein zwei drei vier funf sechs sieben acht neun zehn elf zwolf dreizehn vierzehn funfzehn sechzehn
+const GERMAN_NUMBERS =
+  `ein zwei drei vier funf sechs sieben acht neun zehn elf zwolf dreizehn vierzehn funfzehn sechzehn
   siebzehn achtzehn neunzehn`.split(/\s+/);
-const ENGLISH_NUMBERS = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
+const ENGLISH_NUMBERS =
+  `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
   seventeen eighteen nineteen`.split(/\s+/);
 const GERMAN_TENS = 'zwanzig dreissig vierzig funfzig sechzig siebzig achtzig neunzig'.split(' ');
 const ENGLISH_TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
@@ -47,7 +49,7 @@ export function listDurations(text: string): Duration[] {
     const [, number = '', days, weeks, months] = match;
     const count = NUMBER_WORDS.get(number) ?? Number(number);
     // "£30 a month" is a rate, and a digit before the count indicates a number that recognition has split.
-    if (!Number.isInteger(count) || /\d $/.test(before) && !/\d{4} $/.test(before)) return [];
+    if (!Number.isInteger(count) || (/\d $/.test(before) && !/\d{4} $/.test(before))) return [];
     if (days) return [{ count, unit: 'days', before, after }];
     if (weeks) return [{ count, unit: 'weeks', before, after }];
     return [{ count: months ? count : count * 12, unit: 'months', before, after }];

@@ -38,3 +38,7 @@ export function extractContractFields(documentText: string): ExtractedFields {
     ...extractCost(statements),
   };
 }
+
+export function listMissingFields(fields: ExtractedFields): ExtractedField[] {
+  return EXTRACTED_FIELDS.filter((field) => !fields[field]);
+}

@@ -1,4 +1,11 @@
-import { listMatches, matchAny, selectValue, type Candidate, type ExtractedValue, type MatchContext } from './candidates';
+import {
+  listMatches,
+  matchAny,
+  selectValue,
+  type Candidate,
+  type ExtractedValue,
+  type MatchContext,
+} from './candidates';
 import type { Statement } from './statements';
 import type { CostPeriod } from '../contract';
 import { computeAnnualCost, parseAmount } from '../money';
@@ -21,16 +28,24 @@ const NUMBER = String.raw`\d(?:[\d.,']*\d)?(?:[.,]-{1,2})?`;
 const AMOUNT = new RegExp(`(${NUMBER}) ?(€|(?:euro?|chf|gbp|usd)\\b)(?! ?\\d)|(${CURRENCY}) ?(${NUMBER})`, 'g');
 const CLAUSE_BOUNDARY = /[,;] | (?:und|and|plus|sowie|zzgl\.|zuzuglich|\+) /;
 
-const UNSUPPORTED_PERIOD = /halbjahr|wochentlich|(?:pro|je) woche|14-tag|weekly|fortnight|(?:per|a|\/) ?(?:week|day)|half-year|semi-annual|every \w+ (?:weeks|months)|alle \w+ (?:wochen|monate)/;
+const UNSUPPORTED_PERIOD =
+  /halbjahr|wochentlich|(?:pro|je) woche|14-tag|weekly|fortnight|(?:per|a|\/) ?(?:week|day)|half-year|semi-annual|every \w+ (?:weeks|months)|alle \w+ (?:wochen|monate)/;
 
 /** Quarters come first, because `vierteljährlich` contains the word for yearly. */
 const PERIOD_PATTERNS: [CostPeriod, RegExp][] = [
   ['quarter', /vierteljahr|quartal|quarter/],
-  ['month', /monatlich|\bmtl\b|(?:\b(?:pro|je|im|per|a|each|every) |\/ ?)(?:calendar )?(?:monat|month|mo)\b|monats(?!ende|ersten)|monthly|\bpcm\b/],
-  ['year', /jahrlich|(?:\b(?:pro|je|im|per|a|each|every) |\/ ?)(?:jahr|year|annum|yr)\b|jahres(?!ende|verbrauch)|annual|yearly|\bp\. ?a\./],
+  [
+    'month',
+    /monatlich|\bmtl\b|(?:\b(?:pro|je|im|per|a|each|every) |\/ ?)(?:calendar )?(?:monat|month|mo)\b|monats(?!ende|ersten)|monthly|\bpcm\b/,
+  ],
+  [
+    'year',
+    /jahrlich|(?:\b(?:pro|je|im|per|a|each|every) |\/ ?)(?:jahr|year|annum|yr)\b|jahres(?!ende|verbrauch)|annual|yearly|\bp\. ?a\./,
+  ],
 ];
 
-const COST_WORD = /preis|beitrag|gebuhr|entgelt|pramie|kosten|kostet|betrag\b|abschlag|miete|zahl(?:en|st)\b|price|\bfees?\b|charge|premium|cost|\bpay|dues|\brent/;
+const COST_WORD =
+  /preis|beitrag|gebuhr|entgelt|pramie|kosten|kostet|betrag\b|abschlag|miete|zahl(?:en|st)\b|price|\bfees?\b|charge|premium|cost|\bpay|dues|\brent/;
 const TOTAL_WORD = /gesamt|summe|abschlag|zahlbeitrag|zu zahlen|\btotal|direct debit|instalment/;
 
 /** One-off fees, promotions, insured sums, taxes, extras and unit prices. */
@@ -43,7 +58,8 @@ const OTHER_AMOUNT = matchAny(
   /kwh|pro (?:minute|sms|gb)|per (?:minute|text|gb|visit)|standing charge|voraussichtlich|estimated/,
 );
 
-const PAYMENT_PERIOD_LABEL = /^(?:zahl(?:ungs)?weise|zahlungs(?:intervall|rhythmus)|abrechnung|(?:payment|billing) (?:frequency|period|cycle)|billed|payable)/;
+const PAYMENT_PERIOD_LABEL =
+  /^(?:zahl(?:ungs)?weise|zahlungs(?:intervall|rhythmus)|abrechnung|(?:payment|billing) (?:frequency|period|cycle)|billed|payable)/;
 
 function findPeriod(text: string): CostPeriod | undefined {
   return PERIOD_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -82,7 +98,8 @@ function readPrice(context: MatchContext, { text, source }: Statement, isEnergy:
 
 /** 20 a month and 240 a year are the same price. */
 function isSamePrice(first: Price, second: Price): boolean {
-  const getAnnualCost = ({ cost, costPeriod = 'year' }: Price): string => computeAnnualCost({ cost, costPeriod }).toFixed();
+  const getAnnualCost = ({ cost, costPeriod = 'year' }: Price): string =>
+    computeAnnualCost({ cost, costPeriod }).toFixed();
   return first.currency === second.currency && getAnnualCost(first) === getAnnualCost(second);
 }
 

@@ -9,21 +9,30 @@ const LETTERHEAD_LINE_COUNT = 3;
 const LEGAL_FORM = String.raw`(?:GmbH & Co\.? (?:KGaA|KG|OHG)|g?GmbH|GMBH|AG|SE|KG|OHG|UG|GbR|eG|e\. ?V\.|VVaG|a\. ?G\.|Ltd|LTD|Limited|LIMITED|plc|PLC|LLC|LLP|Inc\b\.?|Corp\b\.?)`;
 const NAME_WORD = String.raw`(?:[A-ZÄÖÜ\d][\wÄÖÜäöüßé&'’.+-]*|&)`;
 const COMPANY = new RegExp(String.raw`((?:${NAME_WORD},? ){1,6}?)${LEGAL_FORM}(?![\wäöü-])`);
-const PROVIDER_LABEL = /^(?:(?:ihr|dein|your) )?(?:anbieter|versicherer|lieferant|vertragspartner|provider|supplier|insurer) ?: ?([^,;|·•]+)/i;
+const PROVIDER_LABEL =
+  /^(?:(?:ihr|dein|your) )?(?:anbieter|versicherer|lieferant|vertragspartner|provider|supplier|insurer) ?: ?([^,;|·•]+)/i;
 
 /** Companies that a contract names besides its provider. */
-const THIRD_PARTY = /bank\b|iban|sparkasse|netzbetreiber|messstellen|vermittl|makler|bisherig|vorversorger|vorversicher|arbeitgeber|inkasso|schufa|\bkunde:|firma:|broker|previous|network operator|distribut|employer|arranged by|customer:/i;
+const THIRD_PARTY =
+  /bank\b|iban|sparkasse|netzbetreiber|messstellen|vermittl|makler|bisherig|vorversorger|vorversicher|arbeitgeber|inkasso|schufa|\bkunde:|firma:|broker|previous|network operator|distribut|employer|arranged by|customer:/i;
 
 /** Capitalised words that precede a company name without being part of it. */
-const NON_NAME_WORD = /^(?:die|der|ihre?|deine?|the|your|from|with|between|\S*(?:vertrag|bestätigung|zusammenfassung|schein)|agreement|contract|summary|\d{4,}|.*,)$/i;
+const NON_NAME_WORD =
+  /^(?:die|der|ihre?|deine?|the|your|from|with|between|\S*(?:vertrag|bestätigung|zusammenfassung|schein)|agreement|contract|summary|\d{4,}|.*,)$/i;
 
 const NUMBER_SUFFIX = String.raw`[ -]?(?:nummer|nr\b\.?|number|no\b\.?|id\b|ref(?:erence)?\b\.?|#)`;
 const IDENTIFIER = String.raw`[ :#.]*(?:(?:lautet|ist|is)[ :]+)?((?:[A-Z]{1,4} )?[A-Z\d][A-Z\d./-]*(?: \d[\d./-]*(?= |$|[,;)]))*)(\S?)`;
 
 /** In order of preference. A policy or contract number identifies the contract when no customer number is given. */
 const NUMBER_LABELS = [
-  new RegExp(`\\b(?:kunden|kd\\.?|mitglieds?|customer(?: account)?|member(?:ship)?|subscriber|abo)${NUMBER_SUFFIX}`, 'i'),
-  new RegExp(`\\b(?:(?:versicherungs(?:schein)?|policen?|policy|account|vertragskonto)${NUMBER_SUFFIX}|vertragskonto)`, 'i'),
+  new RegExp(
+    `\\b(?:kunden|kd\\.?|mitglieds?|customer(?: account)?|member(?:ship)?|subscriber|abo)${NUMBER_SUFFIX}`,
+    'i',
+  ),
+  new RegExp(
+    `\\b(?:(?:versicherungs(?:schein)?|policen?|policy|account|vertragskonto)${NUMBER_SUFFIX}|vertragskonto)`,
+    'i',
+  ),
   new RegExp(`\\b(?:vertrags|contract|agreement)${NUMBER_SUFFIX}`, 'i'),
 ];
 
@@ -33,7 +42,10 @@ function findCompanyName(line: string): string | undefined {
   const words = (match[1] ?? '').trim().split(' ');
   // The last word may end in a comma, as in "Example, Inc.".
   const nameIndex = words.slice(0, -1).findLastIndex((word) => NON_NAME_WORD.test(word)) + 1;
-  const isCutOff = nameIndex === 0 && /\b(?:[a-zäöü]+ (?:für|of|and|und)|[A-Z]\S+ (?:für|of|am)) $/.test(line.slice(0, match.index)) && !/between|zwischen|behalf/i.test(line);
+  const isCutOff =
+    nameIndex === 0 &&
+    /\b(?:[a-zäöü]+ (?:für|of|and|und)|[A-Z]\S+ (?:für|of|am)) $/.test(line.slice(0, match.index)) &&
+    !/between|zwischen|behalf/i.test(line);
   return isCutOff ? undefined : match[0].split(' ').slice(nameIndex).join(' ');
 }
 

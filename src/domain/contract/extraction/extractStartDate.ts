@@ -29,7 +29,8 @@ const START_LABEL = matchAny(
 const START_BEFORE_DATE = new RegExp(`(?:${START_LABEL.source})${CONNECTORS}`);
 
 /** Other things that start on a date. */
-const OTHER_START = /widerruf|abbuchung|lastschrift|abschlag|zahlung|abrechnung|preis|rabatt|cooling|withdraw|payment|billing|debit|price|discount|terms (?:and|&)/;
+const OTHER_START =
+  /widerruf|abbuchung|lastschrift|abschlag|zahlung|abrechnung|preis|rabatt|cooling|withdraw|payment|billing|debit|price|discount|terms (?:and|&)/;
 
 /** `03/04/2027` is read only when another date or a pound sign settles the order. */
 function detectSlashOrder(statements: readonly Statement[]): SlashOrder {

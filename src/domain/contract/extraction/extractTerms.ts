@@ -29,7 +29,8 @@ function matchLabel(label: RegExp): RegExp {
 
 const RENEWAL_WORD = /verlanger|\brenew|\bextend|\bcontinues?\b|\brolls?\b/;
 const CANCELLATION_WORD = /kundig|kundbar|cancel|terminat|notice|\bend (?:your|the|this|it)\b/;
-const CONTRACT_WORD = /vertrag|mitgliedschaft|abo|versicherung|agreement|contract|membership|policy|plan\b|subscription|tariff/;
+const CONTRACT_WORD =
+  /vertrag|mitgliedschaft|abo|versicherung|agreement|contract|membership|policy|plan\b|subscription|tariff/;
 
 /** Periods in these statements do not belong to the ordinary term or its cancellation. */
 const SPECIAL_CASE = matchAny(
@@ -42,22 +43,74 @@ const SPECIAL_CASE = matchAny(
 /** The first rule that applies decides what a duration means. */
 const DURATION_RULES: DurationRule[] = [
   { role: 'unrelated', statement: SPECIAL_CASE },
-  { role: 'unrelated', before: /\b(?:binnen|innerhalb(?: von| der)?|within|ersten?|first|nach|after|alle|every|bis zu|up to|hochstens|maximal) $/ },
-  { role: 'unrelated', before: /(?:widerruf|withdraw|cooling|garantie|guarantee|zahlungs|liefer(?:zeit|frist)|restlaufzeit|remaining)[^,;]*$/ },
-  { role: 'notice', before: matchLabel(/kundigungsfrist|notice period|period of notice|cancellation (?:period|notice)|^notice|^kundigung:/) },
-  { role: 'renewal', before: matchLabel(/verlangerung(?:szeitraum|sdauer|slaufzeit)?|folgelaufzeit|renewal(?: term| period)?s?/) },
-  { role: 'notice', after: /^(?:'s|s'|')? ?(?:(?:prior|advance|written|of) )*(?:notice|kundigungsfrist)\b(?!:| period:)/ },
-  { role: 'renewal', statement: RENEWAL_WORD, before: /\b(?:um|by)(?: jeweils| je| weitere| automatisch| an?| further| another)* $/ },
-  { role: 'renewal', before: /(?:\brenew|\bextend|\brolls? over|\bcontinues?\b)[^,;]*\bfor(?: an?| further| successive| consecutive| another| additional| new| (?:period|term)s? of)* $/ },
-  { role: 'term', before: matchLabel(/laufzeit|(?:vertrags|versicherungs|mindest\w*)dauer|(?:vertrags|mindest)bindung/) },
-  { role: 'term', before: matchLabel(/(?:minimum|initial|fixed|contract|commitment|policy|membership)(?: \w+)? (?:term|period|length|duration)|^term|^duration|commitment|period of (?:insurance|cover)/) },
-  { role: 'unrelated', after: /^\S* ?(?:\w+ )?(?:widerruf|cooling|withdraw|money-back|right to|preisgarantie|price guarantee|gratis|kostenlos|free)/ },
+  {
+    role: 'unrelated',
+    before:
+      /\b(?:binnen|innerhalb(?: von| der)?|within|ersten?|first|nach|after|alle|every|bis zu|up to|hochstens|maximal) $/,
+  },
+  {
+    role: 'unrelated',
+    before:
+      /(?:widerruf|withdraw|cooling|garantie|guarantee|zahlungs|liefer(?:zeit|frist)|restlaufzeit|remaining)[^,;]*$/,
+  },
+  {
+    role: 'notice',
+    before: matchLabel(
+      /kundigungsfrist|notice period|period of notice|cancellation (?:period|notice)|^notice|^kundigung:/,
+    ),
+  },
+  {
+    role: 'renewal',
+    before: matchLabel(/verlangerung(?:szeitraum|sdauer|slaufzeit)?|folgelaufzeit|renewal(?: term| period)?s?/),
+  },
+  {
+    role: 'notice',
+    after: /^(?:'s|s'|')? ?(?:(?:prior|advance|written|of) )*(?:notice|kundigungsfrist)\b(?!:| period:)/,
+  },
+  {
+    role: 'renewal',
+    statement: RENEWAL_WORD,
+    before: /\b(?:um|by)(?: jeweils| je| weitere| automatisch| an?| further| another)* $/,
+  },
+  {
+    role: 'renewal',
+    before:
+      /(?:\brenew|\bextend|\brolls? over|\bcontinues?\b)[^,;]*\bfor(?: an?| further| successive| consecutive| another| additional| new| (?:period|term)s? of)* $/,
+  },
+  {
+    role: 'term',
+    before: matchLabel(/laufzeit|(?:vertrags|versicherungs|mindest\w*)dauer|(?:vertrags|mindest)bindung/),
+  },
+  {
+    role: 'term',
+    before: matchLabel(
+      /(?:minimum|initial|fixed|contract|commitment|policy|membership)(?: \w+)? (?:term|period|length|duration)|^term|^duration|commitment|period of (?:insurance|cover)/,
+    ),
+  },
+  {
+    role: 'unrelated',
+    after:
+      /^\S* ?(?:\w+ )?(?:widerruf|cooling|withdraw|money-back|right to|preisgarantie|price guarantee|gratis|kostenlos|free)/,
+  },
   { role: 'notice', statement: /kundig|kundbar/, before: matchLabel(/\bfrist/) },
   { role: 'notice', statement: /kundig|kundbar/, after: /^ frist\b/ },
   { role: 'notice', statement: CANCELLATION_WORD, before: matchLabel(/\bnotice/) },
-  { role: 'notice', statement: CANCELLATION_WORD, after: /^ (?:vorher|zuvor|im voraus|vor (?:\w+ ){0,2}\w*(?:ablauf|ende)|in advance|beforehand|(?:before|prior to) (?:\S+ ){0,3}(?:end|expir|renew))/ },
-  { role: 'term', after: /^ (?:(?:mindest|vertrags|erst)*laufzeit|minimum (?:term|period)|initial term|fixed[ -]term|commitment)\b(?!:)/ },
-  { role: 'term', statement: CONTRACT_WORD, before: /\b(?:lauft|runs|lasts)(?: zunachst| uber| fur| for| initially)* $/ },
+  {
+    role: 'notice',
+    statement: CANCELLATION_WORD,
+    after:
+      /^ (?:vorher|zuvor|im voraus|vor (?:\w+ ){0,2}\w*(?:ablauf|ende)|in advance|beforehand|(?:before|prior to) (?:\S+ ){0,3}(?:end|expir|renew))/,
+  },
+  {
+    role: 'term',
+    after:
+      /^ (?:(?:mindest|vertrags|erst)*laufzeit|minimum (?:term|period)|initial term|fixed[ -]term|commitment)\b(?!:)/,
+  },
+  {
+    role: 'term',
+    statement: CONTRACT_WORD,
+    before: /\b(?:lauft|runs|lasts)(?: zunachst| uber| fur| for| initially)* $/,
+  },
   { role: 'term', statement: /(?:ab)?geschlossen/, before: /\b(?:fur|auf)(?: die dauer von| zunachst)* $/ },
 ];
 
@@ -70,7 +123,8 @@ const MONTHLY_RENEWAL = matchAny(
   /(?:verlanger|danach|anschliessend|nach ablauf).*(?:unbestimmte (?:zeit|dauer)|unbefristet|monatlich kundbar)|verlanger\w+:? (?:sich )?(?:\w+ ){0,2}monatlich|von monat zu monat/,
   /month[ -]to[ -]month|rolling monthly|monthly rolling|(?:renew\w*:?|continues?|rolls on) (?:\w+ ){0,2}(?:monthly|each month|every month|indefinitely)/,
 );
-const YEARLY_RENEWAL = /von jahr zu jahr|verlanger\w+:? (?:sich )?(?:\w+ ){0,2}jahrlich|year to year|renew\w*:? (?:\w+ )?(?:annual|yearly|each year|every year)/;
+const YEARLY_RENEWAL =
+  /von jahr zu jahr|verlanger\w+:? (?:sich )?(?:\w+ ){0,2}jahrlich|year to year|renew\w*:? (?:\w+ )?(?:annual|yearly|each year|every year)/;
 
 const RENEWAL_PHRASES = [
   { pattern: NO_RENEWAL, months: 0 },
@@ -82,7 +136,8 @@ const RENEWAL_PHRASES = [
 const AFTER_MINIMUM_TERM = /danach|anschliessend|nach (?:ablauf|ende|der)|thereafter|after (?:that|the|this|your)/;
 
 /** A period that counts back from a quarter's or year's end cannot be expressed by the contract's terms. */
-const CALENDAR_END = /^[^,;]*\b(?:zum (?:ende (?:des|eines) )?(?:kalender|quartal)|end of (?:a|the) (?:calendar )?quarter)/;
+const CALENDAR_END =
+  /^[^,;]*\b(?:zum (?:ende (?:des|eines) )?(?:kalender|quartal)|end of (?:a|the) (?:calendar )?quarter)/;
 
 function classifyDuration({ before, after }: Duration, text: string): DurationRole {
   const rule = DURATION_RULES.find(
@@ -96,7 +151,11 @@ function classifyDuration({ before, after }: Duration, text: string): DurationRo
 
 function listRenewalPhrases({ text, source }: Statement): Candidate<number>[] {
   if (SPECIAL_CASE.test(text) || /rabatt|option|bonus|discount|add-on/.test(text)) return [];
-  return RENEWAL_PHRASES.filter(({ pattern }) => pattern.test(text)).map(({ months }) => ({ value: months, source, rank: 1 }));
+  return RENEWAL_PHRASES.filter(({ pattern }) => pattern.test(text)).map(({ months }) => ({
+    value: months,
+    source,
+    rank: 1,
+  }));
 }
 
 export function extractTerms(statements: readonly Statement[]): ExtractedTerms {

@@ -1,5 +1,6 @@
 /** The word stems that the rules depend on, without diacritics. */
-const KEYWORD_STEMS = `kundig laufzeit mindest monat woche jahr jahrlich monatlich verlanger frist beginn beitrag preis gebuhr
+const KEYWORD_STEMS =
+  `kundig laufzeit mindest monat woche jahr jahrlich monatlich verlanger frist beginn beitrag preis gebuhr
   abschlag nummer mitglied vertrag widerruf einmalig anschluss funf zwolf marz betragt fruhestens spatestens
   month monthly minimum notice cancel renew initial customer number policy annual`.split(/\s+/);
 

@@ -15,9 +15,11 @@ const MAX_STATEMENT_LENGTH = 600;
 const WRAPPED_LINE_LENGTH = 50;
 const LABELLED_LINE = /^[^:.,]{2,40}:/;
 const LIST_ITEM = /^([-–•*§]|\(?\d{1,2}[.)] [A-ZÄÖÜ])/;
-const CONTINUATION_WORD = /(?:\b(?:von|vom|mit|am|zum|um|der|die|das|den|eine[mnrs]?|und|beträgt|of|the|an?|on|for|by|is|and)|[,:])$/;
+const CONTINUATION_WORD =
+  /(?:\b(?:von|vom|mit|am|zum|um|der|die|das|den|eine[mnrs]?|und|beträgt|of|the|an?|on|for|by|is|and)|[,:])$/;
 const VALUE_START = /^(?:[€£$] ?|(?:EUR|CHF|GBP|USD) ?|[A-Z]{1,4}[- ]?)?\d/;
-const ABBREVIATION = /(?:\b(?:nr|no|inkl|incl|zzgl|mtl|ca|bzw|ggf|co|str|mwst|ust|abs|mind|min|ref|[a-z])|(?:^|\s)\d{1,2})\.$/i;
+const ABBREVIATION =
+  /(?:\b(?:nr|no|inkl|incl|zzgl|mtl|ca|bzw|ggf|co|str|mwst|ust|abs|mind|min|ref|[a-z])|(?:^|\s)\d{1,2})\.$/i;
 
 function isContinuation(previousLine: string, line: string): boolean {
   if (previousLine === '' || line === '' || LABELLED_LINE.test(line)) return false;
@@ -65,7 +67,12 @@ export function splitLines(documentText: string): string[] {
     .normalize('NFKC')
     .replace(/\u00AD/g, '')
     .split(/\r\n|[\n\r\f]/)
-    .map((line) => line.replace(/[._]{3,}/g, ' ').replace(/\s+/g, ' ').trim());
+    .map((line) =>
+      line
+        .replace(/[._]{3,}/g, ' ')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    );
 }
 
 /** Joins wrapped lines, and labels with the value under them, then splits the result into sentences. */

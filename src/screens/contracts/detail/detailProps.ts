@@ -1,0 +1,6 @@
+import type { ContractReminder, ContractStatus } from '../../../domain/contract/contractStatus';
+
+export interface DetailPartProps {
+  reminder: ContractReminder;
+  status: ContractStatus;
+}
