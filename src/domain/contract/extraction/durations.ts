@@ -43,13 +43,19 @@ const DURATION = new RegExp(
   'g',
 );
 
+/** The count is part of a longer number or a range, or follows an amount as in "£30 a month". */
+const PRECEDING_NUMBER = /(?:^|\D)\d{1,3}(?: | ?- ?| ?\/ ?| (?:or|oder|bis|to) )$|hundred (?:and )?$/;
+
+/** The duration is one of two alternatives, or half of a sum. */
+const FOLLOWING_DURATION = /^ ?(?:und|and|plus|oder|or|bzw\.|\/) ?$/;
+
 /** Lists the whole-numbered durations in normalised `text`. */
 export function listDurations(text: string): Duration[] {
   return listMatches(text, DURATION).flatMap(({ match, before, after }): Duration[] => {
     const [, number = '', days, weeks, months] = match;
     const count = NUMBER_WORDS.get(number) ?? Number(number);
-    // "£30 a month" is a rate, and a digit before the count indicates a number that recognition has split.
-    if (!Number.isInteger(count) || (/\d $/.test(before) && !/\d{4} $/.test(before))) return [];
+
+    if (!Number.isInteger(count) || PRECEDING_NUMBER.test(before) || FOLLOWING_DURATION.test(after)) return [];
     if (days) return [{ count, unit: 'days', before, after }];
     if (weeks) return [{ count, unit: 'weeks', before, after }];
     return [{ count: months ? count : count * 12, unit: 'months', before, after }];

@@ -50,7 +50,7 @@ const TOTAL_WORD = /gesamt|summe|abschlag|zahlbeitrag|zu zahlen|\btotal|direct d
 
 /** One-off fees, promotions, insured sums, taxes, extras and unit prices. */
 const OTHER_AMOUNT = matchAny(
-  /einmal|anschluss(?:preis|gebuhr|kosten)|aufnahme|bereitstellung|aktivierung|einrichtung|startpaket|versand|kaution|mahn|rucklast|pauschale/,
+  /einmal|anschluss(?:preis|gebuhr|kosten)|aufnahme|bereitstellung|aktivierung|einrichtung|startpaket|versand|kaution|mahn|rucklast|pauschale|geratepreis|kaufpreis/,
   /one[ -](?:off|time)|set-?up|joining|activation|upfront|enrol|initiation|installation|deposit|\blate\b|exit fee|(?:cancellation|termination|admin\w*|maintenance) (?:fee|charge)/,
   /rabatt|bonus|gutschrift|nachlass|sparen|ersparnis|\bstatt\b|ersten? (?:\S+ )?(?:monat|jahr)|bis zum \d+\. monat|monate? 1 ?(?:-|bis)|discount|credit\b(?! card)|\bsav(?:e|ing)|first (?:\S+ )?(?:month|year)|introductory|months 1 ?-/,
   /(?:versicherungs|deckungs)summe|selbstbe|\bbis zu\b|hochst|rente|erstattung|excess|deductible|limit\b|\bup to\b|sum insured|benefit|\bcap\b/,
@@ -80,10 +80,13 @@ function findAmountPeriod(before: string, after: string): CostPeriod | undefined
 function readPrice(context: MatchContext, { text, source }: Statement, isEnergy: boolean): Candidate<Price>[] {
   const [, leadingNumber, trailingSymbol, leadingSymbol, trailingNumber] = context.match;
   const before = context.before.split(CLAUSE_BOUNDARY).at(-1) ?? '';
-  const after = context.after.split(CLAUSE_BOUNDARY)[0] ?? '';
+  // A trailing label belongs to the next amount.
+  const after = context.after.split(CLAUSE_BOUNDARY)[0]?.replace(/\S+: $/, '') ?? '';
   const clause = `${before} ${after}`;
-  const amount = parseAmount(leadingNumber ?? trailingNumber ?? '');
-  if (amount.status !== 'valid' || Number(amount.amount) === 0) return [];
+  // A printed price has at most two decimals, so a separator before three digits groups thousands.
+  const amount = parseAmount((leadingNumber ?? trailingNumber ?? '').replace(/^([1-9]\d{0,2})[.,](\d{3})$/, '$1$2'));
+  const isSplitNumber = leadingNumber !== undefined && /(?:^| )\d{1,2},? $/.test(context.before);
+  if (amount.status !== 'valid' || Number(amount.amount) === 0 || isSplitNumber) return [];
   if (OTHER_AMOUNT.test(clause) || UNSUPPORTED_PERIOD.test(clause)) return [];
   // The base price of an energy tariff is a small part of its cost.
   if (isEnergy && /grund(?:preis|gebuhr)|base (?:charge|fee)/.test(clause)) return [];
@@ -92,20 +95,20 @@ function readPrice(context: MatchContext, { text, source }: Statement, isEnergy:
   const costPeriod = findAmountPeriod(before, after) ?? (followsPromotion ? findPeriod(text) : undefined);
   if (!costPeriod && !COST_WORD.test(clause)) return [];
   const value = { cost: amount.amount, costPeriod, currency: parseCurrency(trailingSymbol ?? leadingSymbol ?? '') };
-  if (!costPeriod) return [{ value, source, rank: 2 }];
-  return [{ value, source, rank: TOTAL_WORD.test(clause) ? 0 : 1 }];
+  return [{ value, source, rank: costPeriod && TOTAL_WORD.test(clause) ? 0 : 1 }];
 }
 
 /** 20 a month and 240 a year are the same price. */
 function isSamePrice(first: Price, second: Price): boolean {
-  const getAnnualCost = ({ cost, costPeriod = 'year' }: Price): string =>
-    computeAnnualCost({ cost, costPeriod }).toFixed();
-  return first.currency === second.currency && getAnnualCost(first) === getAnnualCost(second);
+  if (first.currency !== second.currency) return false;
+  if (!first.costPeriod || !second.costPeriod) return first.cost === second.cost;
+  const annualCost = computeAnnualCost({ cost: first.cost, costPeriod: first.costPeriod });
+  return annualCost.isEqualTo(computeAnnualCost({ cost: second.cost, costPeriod: second.costPeriod }));
 }
 
-function extractPaymentPeriod(statements: readonly Statement[]): ExtractedValue<CostPeriod> | undefined {
-  const candidates = statements.flatMap(({ text, source }) => {
-    const value = PAYMENT_PERIOD_LABEL.test(text) && !UNSUPPORTED_PERIOD.test(text) && findPeriod(text);
+function extractPaymentPeriod(paymentStatements: readonly Statement[]): ExtractedValue<CostPeriod> | undefined {
+  const candidates = paymentStatements.flatMap(({ text, source }) => {
+    const value = findPeriod(text);
     return value ? [{ value, source, rank: 0 }] : [];
   });
   return selectValue(candidates);
@@ -119,9 +122,11 @@ export function extractCost(statements: readonly Statement[]): ExtractedCost {
   const price = selectValue(candidates, isSamePrice);
   if (!price) return {};
   const { value, source } = price;
+  const paymentStatements = statements.filter(({ text }) => PAYMENT_PERIOD_LABEL.test(text));
+  if (!value.costPeriod && paymentStatements.some(({ text }) => UNSUPPORTED_PERIOD.test(text))) return {};
   return {
     cost: { value: value.cost, source },
-    costPeriod: value.costPeriod ? { value: value.costPeriod, source } : extractPaymentPeriod(statements),
+    costPeriod: value.costPeriod ? { value: value.costPeriod, source } : extractPaymentPeriod(paymentStatements),
     currency: value.currency === undefined ? undefined : { value: value.currency, source },
   };
 }

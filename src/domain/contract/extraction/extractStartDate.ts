@@ -23,14 +23,14 @@ const CONNECTORS = String.raw`(?:[ :-]|\b(?:ist|der|am|ab|zum|dem|mit|wirkung|de
 
 const START_LABEL = matchAny(
   /(?:\b|vertrags|versicherungs|liefer|belieferungs|laufzeit|mitglieds(?:chafts)?|abo-?|miet|leistungs|bezugs)(?:beginn|start)(?:datum|termin)?/,
-  /\b(?:beginnt|startet)(?: (?:ihre?|deine?|die|der) \w+)?|mitglied (?:ab|seit)|eintritt(?:sdatum)?|laufzeit (?:ab|vom)|aktivierung(?:sdatum)?/,
+  /\b(?:beginnt|startet)(?: (?:ihre?|deine?|die|der) \w+)?|mitglied (?:ab|seit)|eintritt(?:sdatum)?|laufzeit(?: vom)?|(?:versicherungs|vertrags)dauer(?: vom)?|aktivierung(?:sdatum)?/,
   /\b(?:start(?:s|ed|ing)?|begins?|began|commenc(?:es?|ing|ement)|effective|inception|activation)(?: date)?|member since|period of (?:insurance|cover)|policy period/,
 );
 const START_BEFORE_DATE = new RegExp(`(?:${START_LABEL.source})${CONNECTORS}`);
 
 /** Other things that start on a date. */
 const OTHER_START =
-  /widerruf|abbuchung|lastschrift|abschlag|zahlung|abrechnung|preis|rabatt|cooling|withdraw|payment|billing|debit|price|discount|terms (?:and|&)/;
+  /widerruf|abbuchung|lastschrift|abschlag|zahlung|abrechnung|preis|rabatt|cooling|withdraw|payment|billing|debit|price|discount|terms (?:and|&)|nachste|verlanger|next|renew|(?:ende|ablauf) der/;
 
 /** `03/04/2027` is read only when another date or a pound sign settles the order. */
 function detectSlashOrder(statements: readonly Statement[]): SlashOrder {

@@ -12,6 +12,8 @@ interface DurationRule {
   before?: RegExp;
   after?: RegExp;
   statement?: RegExp;
+  /** The rule does not apply when this matches the text before the duration. */
+  unlessBefore?: RegExp;
 }
 
 export interface ExtractedTerms {
@@ -20,7 +22,7 @@ export interface ExtractedTerms {
   notice?: ExtractedValue<NoticePeriod>;
 }
 
-const CONNECTORS = String.raw`(?:[ :=-]|\b(?:betragt|von|ist|gilt|eine|zunachst|jeweils|mindestens|dabei|dann|hier|sich|auf|belauft|des|ihres|deines|dieses|vertrage?s|of|is|be|will|shall|at|least|an?|lasts?|runs|for|initially|required)\b|\([^)]*\))*$`;
+const CONNECTORS = String.raw`(?:[ :=-]|\b(?:betragt|von|ist|gilt|eine|zunachst|jeweils|mindestens|dabei|dann|hier|sich|auf|belauft|des|ihres|deines|dieses|vertrage?s|fur|beide|seiten|parteien|this|your|agreement|contract|membership|of|is|be|will|shall|at|least|an?|lasts?|runs|for|initially|required)\b|\([^)]*\))*$`;
 
 /** Matches `label` when only connecting words lie between it and the duration. */
 function matchLabel(label: RegExp): RegExp {
@@ -37,12 +39,23 @@ const SPECIAL_CASE = matchAny(
   /sonderkundig|ausserordentlich|umzug|umzieh|wegzug|preis(?:ander|erhoh|anpass)|beitrags(?:erhoh|anpass)|schadenfall|versicherungsfall/,
   /probe|testphase|ruhe|pausier|stillleg|verzug|\bwir (?:konnen|durfen)|(?:konnen|durfen) wir|durch (?:uns|den (?:anbieter|versicherer|vermieter))/,
   /\bmov(?:e|ing)\b|relocat|(?:price|fee|rate)s? (?:change|increase|rise)|(?:change|increase|raise)s? (?:to |in )?(?:the|our|your) (?:price|fee|rate|terms)/,
-  /\btrial\b|freez|suspen|\bwe (?:may|can|will) (?:\w+ )?(?:give|end|cancel|terminate|notify|write|send|remind)|\bwe'll (?:give|write|send|remind)/,
+  /\btrial\b|freez|suspen|\bwe (?:may|can|will) (?:\w+ )?(?:give|end|cancel|terminate|notify|write|send|remind|change|vary|amend)|\bwe'll (?:give|write|send|remind)/,
 );
+
+const TERM_LABEL = matchAny(
+  /laufzeit|(?:vertrags|versicherungs|mindest\w*)dauer|(?:vertrags|mindest)bindung/,
+  /(?:minimum|initial|fixed|contract|commitment|policy|membership)(?: \w+)? (?:term|period|length|duration)/,
+  /^(?:the )?(?:term|duration)|commitment|period of (?:insurance|cover)/,
+);
+
+/** Names the term as a point in time, as in "nach Ablauf der Mindestlaufzeit". */
+const TERM_REFERENCE =
+  /\b(?:nach|ablauf|ende|wahrend|after|during|end of) (?:der|the|your) (?:\S+ )?\S*(?:laufzeit|term|period)\W*$/;
 
 /** The first rule that applies decides what a duration means. */
 const DURATION_RULES: DurationRule[] = [
   { role: 'unrelated', statement: SPECIAL_CASE },
+  { role: 'renewal', before: /\brenews? (?:\w+ )?every $|verlangert sich (?:\w+ )?alle $/ },
   {
     role: 'unrelated',
     before:
@@ -56,13 +69,14 @@ const DURATION_RULES: DurationRule[] = [
   {
     role: 'notice',
     before: matchLabel(
-      /kundigungsfrist|notice period|period of notice|cancellation (?:period|notice)|^notice|^kundigung:/,
+      /kundigungsfrist|notice period|period of notice|cancellation notice|^notice(?: to cancel)?|^kundigung:|frist fur die kundigung/,
     ),
   },
   {
     role: 'renewal',
     before: matchLabel(/verlangerung(?:szeitraum|sdauer|slaufzeit)?|folgelaufzeit|renewal(?: term| period)?s?/),
   },
+  { role: 'term', before: matchLabel(TERM_LABEL), unlessBefore: TERM_REFERENCE },
   {
     role: 'notice',
     after: /^(?:'s|s'|')? ?(?:(?:prior|advance|written|of) )*(?:notice|kundigungsfrist)\b(?!:| period:)/,
@@ -76,16 +90,6 @@ const DURATION_RULES: DurationRule[] = [
     role: 'renewal',
     before:
       /(?:\brenew|\bextend|\brolls? over|\bcontinues?\b)[^,;]*\bfor(?: an?| further| successive| consecutive| another| additional| new| (?:period|term)s? of)* $/,
-  },
-  {
-    role: 'term',
-    before: matchLabel(/laufzeit|(?:vertrags|versicherungs|mindest\w*)dauer|(?:vertrags|mindest)bindung/),
-  },
-  {
-    role: 'term',
-    before: matchLabel(
-      /(?:minimum|initial|fixed|contract|commitment|policy|membership)(?: \w+)? (?:term|period|length|duration)|^term|^duration|commitment|period of (?:insurance|cover)/,
-    ),
   },
   {
     role: 'unrelated',
@@ -111,12 +115,13 @@ const DURATION_RULES: DurationRule[] = [
     statement: CONTRACT_WORD,
     before: /\b(?:lauft|runs|lasts)(?: zunachst| uber| fur| for| initially)* $/,
   },
-  { role: 'term', statement: /(?:ab)?geschlossen/, before: /\b(?:fur|auf)(?: die dauer von| zunachst)* $/ },
+  { role: 'term', before: /\b(?:an?|your|this) $/, after: /^ (?:contract|agreement|membership|plan|policy)\b/ },
+  { role: 'term', statement: /geschlossen/, before: /\b(?:fur|auf)(?: die dauer von| zunachst)* $/ },
 ];
 
 const NO_RENEWAL = matchAny(
-  /endet (?:\S+ ){0,6}automatisch|verlangert sich nicht|keine (?:automatische )?verlangerung|verlangerung:? (?:keine|nein|entfallt)|ohne dass es einer kundigung bedarf/,
-  /(?:ends|expires) automatically|(?:not|n't) (?:\S+ )?(?:auto-)?renew\b|no automatic renewal|renewal:? (?:none|no\b)/,
+  /endet (?:(?!nicht)\S+ ){0,6}automatisch|verlangert sich nicht|keine (?:automatische )?verlangerung|verlangerung:? (?:keine|nein|entfallt)|ohne dass es einer kundigung bedarf/,
+  /(?:ends|expires) automatically|(?:does not|will not|doesn't|won't) (?:automatically |auto-)?renew\b|no automatic renewal|renewal:? (?:none|no\b)/,
 );
 /** A contract that continues indefinitely is stored as renewing monthly. */
 const MONTHLY_RENEWAL = matchAny(
@@ -144,13 +149,14 @@ function classifyDuration({ before, after }: Duration, text: string): DurationRo
     (patterns) =>
       (patterns.before?.test(before) ?? true) &&
       (patterns.after?.test(after) ?? true) &&
-      (patterns.statement?.test(text) ?? true),
+      (patterns.statement?.test(text) ?? true) &&
+      !patterns.unlessBefore?.test(before),
   );
   return rule?.role ?? 'unrelated';
 }
 
 function listRenewalPhrases({ text, source }: Statement): Candidate<number>[] {
-  if (SPECIAL_CASE.test(text) || /rabatt|option|bonus|discount|add-on/.test(text)) return [];
+  if (SPECIAL_CASE.test(text) || /rabatt|option|bonus|garantie|discount|add-on|guarantee/.test(text)) return [];
   return RENEWAL_PHRASES.filter(({ pattern }) => pattern.test(text)).map(({ months }) => ({
     value: months,
     source,

@@ -20,6 +20,14 @@ const KEYWORD_PATTERNS = KEYWORD_STEMS.map((stem) => ({
   pattern: new RegExp([...stem].map((letter) => LETTER_VARIANTS[letter] ?? letter).join(''), 'gi'),
 }));
 
+/** Rewrites phrases into the form that the rules know. */
+const PHRASE_REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/ \(?(?:in )?(monate|months|wochen|weeks|tage|days)n?\)?: (\d+)$/, ': $2 $1'],
+  [/ \(?in (€|euro?|chf|gbp|usd)\)?:? (?=\d)/, ': $1 '],
+  [/\b(?:ein\w* )?halbe[sn] jahr(?:es)?\b|\bhalf a year\b/, '6 monate'],
+  [/\bmonatsfrist\b/, 'frist 1 monat'],
+];
+
 /** Restores the spelling of keywords, such as `Kuendigung` and `M0nate`. */
 export function repairKeywords(text: string): string {
   return KEYWORD_PATTERNS.reduce((repaired, { stem, pattern }) => repaired.replace(pattern, stem), text);
@@ -34,11 +42,12 @@ function repairNumbers(text: string): string {
 
 /** Returns `text` in lower case, without diacritics and with recognition noise repaired. */
 export function normalizeText(text: string): string {
-  return repairKeywords(repairNumbers(text))
+  const plainText = repairKeywords(repairNumbers(text))
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036F]/g, '')
     .replace(/ß/g, 'ss')
     .replace(/[’‘`]/g, "'")
     .replace(/[‐–—]/g, '-');
+  return PHRASE_REWRITES.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), plainText);
 }

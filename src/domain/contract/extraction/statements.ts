@@ -21,8 +21,15 @@ const VALUE_START = /^(?:[€£$] ?|(?:EUR|CHF|GBP|USD) ?|[A-Z]{1,4}[- ]?)?\d/;
 const ABBREVIATION =
   /(?:\b(?:nr|no|inkl|incl|zzgl|mtl|ca|bzw|ggf|co|str|mwst|ust|abs|mind|min|ref|[a-z])|(?:^|\s)\d{1,2})\.$/i;
 
-function isContinuation(previousLine: string, line: string): boolean {
+/** A row or a column of several values belongs to several labels, and which to which is unknown. */
+function isTableValue(line: string, nextLine: string): boolean {
+  const hasSeveralValues = /\d ?\D{3,12} [€£$]?\d{1,3}\b/.test(line) && line.length < WRAPPED_LINE_LENGTH;
+  return VALUE_START.test(line) && (hasSeveralValues || (VALUE_START.test(nextLine) && !LIST_ITEM.test(nextLine)));
+}
+
+function isContinuation(previousLine: string, line: string, nextLine: string): boolean {
   if (previousLine === '' || line === '' || LABELLED_LINE.test(line)) return false;
+  if (previousLine.length < WRAPPED_LINE_LENGTH && isTableValue(line, nextLine)) return false;
   if (CONTINUATION_WORD.test(previousLine) || /[a-zäöü]-$/.test(previousLine)) return true;
   if (/[.!?]$/.test(previousLine)) return ABBREVIATION.test(previousLine) && !/^[A-ZÄÖÜ][a-z]+ .*\d/.test(line);
   if (LIST_ITEM.test(line)) return false;
@@ -39,7 +46,9 @@ function joinLines(paragraph: string, line: string): string {
 function listParagraphs(lines: readonly string[]): string[] {
   const paragraphs: string[] = [];
   lines.forEach((line, index) => {
-    const paragraph = isContinuation(lines[index - 1] ?? '', line) ? paragraphs.pop() : undefined;
+    const paragraph = isContinuation(lines[index - 1] ?? '', line, lines[index + 1] ?? '')
+      ? paragraphs.pop()
+      : undefined;
     paragraphs.push(paragraph === undefined ? line : joinLines(paragraph, line));
   });
   return paragraphs;
