@@ -14,7 +14,7 @@ test('24 months from 1 January 2024 with 90 days of notice can be cancelled unti
   await pressButton('1 January 2024');
   await pressButton(/^Minimum term,/);
   await press('radio', '24 months');
-  await pressButton(/^Renews by,/);
+  await pressButton(/^Renewal,/);
   await press('radio', '12 months');
   await pressButton(/^Notice period,/);
   await press('radio', 'Days');

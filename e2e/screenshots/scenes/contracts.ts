@@ -49,6 +49,8 @@ export const scenes: Scene[] = [
       await capture('tab');
       await tap('Gym');
       await capture('soon');
+      await scrollToEnd();
+      await capture('terms');
       await tap(t('contracts.mail.prepare'));
       await capture('mail');
       await tap(t('common.close'));
@@ -56,10 +58,13 @@ export const scenes: Scene[] = [
       await tap(t('contracts.mail.prepare'));
       await capture('no-mail-account');
       await tap(t('common.close'));
-      await scrollToEnd();
-      await capture('terms');
-      await page.evaluate(() => rondoDev.fakes.clock.setNow(Date.now() + 32 * 86_400_000));
-      await page.mouse.wheel(0, -10_000);
+      await page.evaluate(async () => {
+        rondoDev.fakes.clock.setNow(Date.now() + 32 * 86_400_000);
+        await rondoDev.refreshApp();
+        rondoDev.fakes.notifier.state.setState({ delivered: [] });
+      });
+      await tap(t('common.back'));
+      await tap('Gym');
       await capture('passed');
       await tap(t('contracts.detail.markCancelled'));
       await capture('end-date');

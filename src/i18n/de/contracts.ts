@@ -152,7 +152,7 @@ export const contracts: typeof english = {
       passed: 'Frist abgelaufen',
       kept: 'Frist · du behältst ihn',
       deadline: 'Letzter Kündigungstag',
-      renewal: 'Laufzeit endet und verlängert sich',
+      renewal: 'Ende dieser Laufzeit',
       termEnd: 'Laufzeitende',
       end: 'Vertragsende',
     },

@@ -109,6 +109,10 @@ const PHRASES: Partial<Record<ExtractedField, [text: string, expected: unknown][
     ['Gerätepreis: 199,00 €', undefined],
     ['Gutschrift monatlich -5,00 €', undefined],
   ],
+  costPeriod: [
+    ['Kaution 50,00 € pro Jahr Beitrag 140,00 € und Getränke', undefined],
+    ['Jahresbeitrag 96,00 €, zahlbar monatlich', 'year'],
+  ],
   provider: [
     ['Ihr Vertrag mit der Nordlicht Energie GmbH', 'Nordlicht Energie GmbH'],
     ['Welcome to Acme Broadband Ltd', 'Acme Broadband Ltd'],

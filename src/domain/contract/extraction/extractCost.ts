@@ -28,6 +28,9 @@ const NUMBER = String.raw`\d(?:[\d.,']*\d)?(?:[.,]-{1,2})?`;
 const AMOUNT = new RegExp(`(${NUMBER}) ?(€|(?:euro?|chf|gbp|usd)\\b)(?! ?\\d)|(${CURRENCY}) ?(${NUMBER})`, 'g');
 const CLAUSE_BOUNDARY = /[,;] | (?:und|and|plus|sowie|zzgl\.|zuzuglich|\+) /;
 
+/** Only text that follows an amount starts with a space or a slash, and a rate there belongs to that amount. */
+const PREVIOUS_PERIOD = /^(?: (?:pro|je|im|per|an?) | ?\/ ?)\w+/;
+
 const UNSUPPORTED_PERIOD =
   /halbjahr|wochentlich|(?:pro|je) woche|14-tag|weekly|fortnight|(?:per|a|\/) ?(?:week|day)|half-year|semi-annual|every \w+ (?:weeks|months)|alle \w+ (?:wochen|monate)/;
 
@@ -79,7 +82,7 @@ function findAmountPeriod(before: string, after: string): CostPeriod | undefined
 
 function readPrice(context: MatchContext, { text, source }: Statement, isEnergy: boolean): Candidate<Price>[] {
   const [, leadingNumber, trailingSymbol, leadingSymbol, trailingNumber] = context.match;
-  const before = context.before.split(CLAUSE_BOUNDARY).at(-1) ?? '';
+  const before = context.before.replace(PREVIOUS_PERIOD, '').split(CLAUSE_BOUNDARY).at(-1) ?? '';
   // A trailing label belongs to the next amount.
   const after = context.after.split(CLAUSE_BOUNDARY)[0]?.replace(/\S+: $/, '') ?? '';
   const clause = `${before} ${after}`;

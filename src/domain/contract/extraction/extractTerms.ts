@@ -113,9 +113,10 @@ const DURATION_RULES: DurationRule[] = [
   {
     role: 'term',
     statement: CONTRACT_WORD,
-    before: /\b(?:lauft|runs|lasts)(?: zunachst| uber| fur| for| initially)* $/,
+    before: /\b(?:lauft|runs|lasts)(?: zunachst| mindestens| uber| fur| for| initially)* $/,
   },
   { role: 'term', before: /\b(?:an?|your|this) $/, after: /^ (?:contract|agreement|membership|plan|policy)\b/ },
+  { role: 'term', before: /(?:signed up|commit\w*) (?:for|to) (?:a minimum of |at least )?$/ },
   { role: 'term', statement: /geschlossen/, before: /\b(?:fur|auf)(?: die dauer von| zunachst)* $/ },
 ];
 
@@ -125,11 +126,11 @@ const NO_RENEWAL = matchAny(
 );
 /** A contract that continues indefinitely is stored as renewing monthly. */
 const MONTHLY_RENEWAL = matchAny(
-  /(?:verlanger|danach|anschliessend|nach ablauf).*(?:unbestimmte (?:zeit|dauer)|unbefristet|monatlich kundbar)|verlanger\w+:? (?:sich )?(?:\w+ ){0,2}monatlich|von monat zu monat/,
+  /(?:verlanger|danach|anschliessend|nach (?:\w+ )?ablauf).*(?:unbestimmte (?:zeit|dauer)|unbefristet|monatlich kundbar)|verlanger\w+:? (?:sich )?(?:\w+ ){0,2}monatlich|von monat zu monat/,
   /month[ -]to[ -]month|rolling monthly|monthly rolling|(?:renew\w*:?|continues?|rolls on) (?:\w+ ){0,2}(?:monthly|each month|every month|indefinitely)/,
 );
 const YEARLY_RENEWAL =
-  /von jahr zu jahr|verlanger\w+:? (?:sich )?(?:\w+ ){0,2}jahrlich|year to year|renew\w*:? (?:\w+ )?(?:annual|yearly|each year|every year)/;
+  /von jahr zu jahr|verlanger\w+:? (?:sich )?(?:\w+ ){0,2}jahrlich|year to year|renew\w*:? (?:\w+ ){0,2}(?:annual|yearly|each year|every year)/;
 
 const RENEWAL_PHRASES = [
   { pattern: NO_RENEWAL, months: 0 },

@@ -25,6 +25,7 @@ const PHRASE_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/ \(?(?:in )?(monate|months|wochen|weeks|tage|days)n?\)?: (\d+)$/, ': $2 $1'],
   [/ \(?in (€|euro?|chf|gbp|usd)\)?:? (?=\d)/, ': $1 '],
   [/\b(?:ein\w* )?halbe[sn] jahr(?:es)?\b|\bhalf a year\b/, '6 monate'],
+  [/kundigungs ?f ?r ?i ?s ?t/, 'kundigungsfrist'],
   [/\bmonatsfrist\b/, 'frist 1 monat'],
 ];
 

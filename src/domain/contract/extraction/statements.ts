@@ -15,6 +15,7 @@ const MAX_STATEMENT_LENGTH = 600;
 const WRAPPED_LINE_LENGTH = 50;
 const LABELLED_LINE = /^[^:.,]{2,40}:/;
 const LIST_ITEM = /^([-–•*§]|\(?\d{1,2}[.)] [A-ZÄÖÜ])/;
+const SENTENCE_START = /^(?:Der|Die|Das|Dein|Deine|Ihr|Wir|The|This|You|Your|We) /;
 const CONTINUATION_WORD =
   /(?:\b(?:von|vom|mit|am|zum|um|der|die|das|den|eine[mnrs]?|und|beträgt|of|the|an?|on|for|by|is|and)|[,:])$/;
 const VALUE_START = /^(?:[€£$] ?|(?:EUR|CHF|GBP|USD) ?|[A-Z]{1,4}[- ]?)?\d/;
@@ -32,7 +33,7 @@ function isContinuation(previousLine: string, line: string, nextLine: string): b
   if (previousLine.length < WRAPPED_LINE_LENGTH && isTableValue(line, nextLine)) return false;
   if (CONTINUATION_WORD.test(previousLine) || /[a-zäöü]-$/.test(previousLine)) return true;
   if (/[.!?]$/.test(previousLine)) return ABBREVIATION.test(previousLine) && !/^[A-ZÄÖÜ][a-z]+ .*\d/.test(line);
-  if (LIST_ITEM.test(line)) return false;
+  if (LIST_ITEM.test(line) || SENTENCE_START.test(line)) return false;
   const isLabelAboveValue = !/\d/.test(previousLine) && VALUE_START.test(line);
   const isWrappedProse = previousLine.length >= WRAPPED_LINE_LENGTH && !/\d[.,]\d\d/.test(previousLine.slice(-14));
   return isLabelAboveValue || isWrappedProse || (previousLine.split(' ').length > 4 && /^[a-zäöü]/.test(line));

@@ -55,7 +55,6 @@ export function DecisionRows({ reminder, status }: DetailPartProps): ReactElemen
           icon="checkmark-circle-outline"
           label={t('contracts.detail.keep')}
           hint={t('contracts.detail.keepHint')}
-          hasChevron
           onPress={() => runOnce(keepContract)}
         />
       )}
@@ -63,7 +62,6 @@ export function DecisionRows({ reminder, status }: DetailPartProps): ReactElemen
         <FieldRow
           icon="arrow-undo-outline"
           label={t('contracts.detail.markRunning')}
-          hasChevron
           onPress={() => runWithPlus(withdrawCancellation)}
         />
       )}
