@@ -1,4 +1,5 @@
 import { openContext } from './openContext';
+import type { Subscriber } from './subscriber';
 import { createSubscriberStages } from './subscribers';
 import type { AppContext } from '../commands/appContext';
 import { loadSettings } from '../commands/settings';
@@ -26,15 +27,22 @@ function updateEnvironment({ services, store }: AppContext): void {
   store.setState({ today: getToday(services.clock) });
 }
 
+async function refreshStage(stage: Subscriber[]): Promise<void> {
+  await Promise.all(stage.map((subscriber) => subscriber.refresh()));
+}
+
 function createRuntime(context: AppContext): Runtime {
-  const { services } = context;
+  const { services, store } = context;
   const stages = createSubscriberStages(context);
 
   async function refresh(): Promise<void> {
     updateEnvironment(context);
-    for (const stage of stages) await Promise.all(stage.map((subscriber) => subscriber.refresh()));
-    // A background task ends when this resolves, so it also waits for the runs that a pulled change triggered.
-    await Promise.all(stages.flat().map((subscriber) => subscriber.waitUntilIdle()));
+    await refreshStage(stages.input);
+    await refreshStage(stages.delivery);
+    const deliveredReminders = store.getState().reminders;
+    await refreshStage(stages.maintenance);
+    // A background task ends when this resolves, so a change that sync pulled must be delivered first.
+    if (store.getState().reminders !== deliveredReminders) await refreshStage(stages.delivery);
   }
 
   const subscriptions = [
@@ -47,7 +55,11 @@ function createRuntime(context: AppContext): Runtime {
   async function stop(): Promise<void> {
     startResults.delete(services);
     subscriptions.forEach((unsubscribe) => unsubscribe());
-    await Promise.all(stages.flat().map((subscriber) => subscriber.stop()));
+    await Promise.all(
+      Object.values(stages)
+        .flat()
+        .map((subscriber) => subscriber.stop()),
+    );
     await context.database.close();
   }
 

@@ -6,8 +6,6 @@ import type { AppState } from '../store/appStore';
 export interface Subscriber {
   /** Called on launch, on foreground, on a date or time zone change and by the background task. */
   refresh: () => Promise<void>;
-  /** Resolves when the runs that have been requested so far are complete. */
-  waitUntilIdle: () => Promise<void>;
   /** Removes the listeners and resolves when no work is running. */
   stop: () => Promise<void>;
 }
@@ -50,7 +48,6 @@ export function createSubscriber({ store, services }: AppContext, options: Subsc
 
   return {
     refresh,
-    waitUntilIdle: () => lastRun,
     stop() {
       isStopped = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -12,16 +12,18 @@ import { createTrashSubscriber } from './trashSubscriber';
 import { createWidgetSubscriber } from './widgetSubscriber';
 
 /** Stages refresh in order and the subscribers of one stage concurrently, so no network call delays a reminder. */
-export function createSubscriberStages(context: AppContext): Subscriber[][] {
-  return [
-    [createLockSubscriber, createActionSubscriber],
-    [createNotificationSubscriber, createWidgetSubscriber, createLinkSubscriber],
-    [
-      createEntitlementSubscriber,
-      createSyncSubscriber,
-      createCalendarSubscriber,
-      createTrashSubscriber,
-      createBackupSubscriber,
+export function createSubscriberStages(
+  context: AppContext,
+): Record<'input' | 'delivery' | 'maintenance', Subscriber[]> {
+  return {
+    input: [createLockSubscriber(context), createActionSubscriber(context)],
+    delivery: [createNotificationSubscriber(context), createWidgetSubscriber(context), createLinkSubscriber(context)],
+    maintenance: [
+      createEntitlementSubscriber(context),
+      createSyncSubscriber(context),
+      createCalendarSubscriber(context),
+      createTrashSubscriber(context),
+      createBackupSubscriber(context),
     ],
-  ].map((factories) => factories.map((createOne) => createOne(context)));
+  };
 }
