@@ -22,7 +22,7 @@ export interface CsvImportPlan {
 }
 
 export function getNameKey(name: string): string {
-  return name.normalize('NFC').toLowerCase();
+  return name.normalize('NFKC').toLowerCase();
 }
 
 /** A built-in record answers to its name in every language; the app's language takes precedence. */

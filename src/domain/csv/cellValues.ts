@@ -1,4 +1,4 @@
-import { createDate, createTime, type LocalDate, type LocalTime } from '../localDate';
+import { addDays, createDate, createTime, type LocalDate, type LocalTime } from '../localDate';
 import { parsePhraseInAnyLanguage } from '../phrase';
 
 // Each parser returns its input unchanged when it cannot read it; validation then reports the cell.
@@ -9,6 +9,9 @@ const MIDNIGHT_SUFFIX = /[ T]+(0?0:00(:00(\.0+)?)?Z?|12:00(:00)? AM)$/i;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.]?(\d\d)[-/.]?(\d\d)$|^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const DOTTED_DATE = /^(\d\d?)\. ?(\d\d?)\. ?(\d{4}|\d\d)$/;
 const UNORDERED_DATE = /^(\d\d?)[-/](\d\d?)[-/](\d{4}|\d\d)$/;
+/** A spreadsheet's day number, limited to the years 2009 to 2091 so that no other number is mistaken for one. */
+const SERIAL_DATE = /^[4-6]\d{4}$/;
+const SERIAL_DATE_EPOCH = '1899-12-30';
 const TIME = /^(\d\d?)(?:[:.](\d\d)(?::\d\d(?:\.\d+)?)?)?\s*(?:([ap])\.?m\.?|uhr|h)?$/i;
 
 const TRUE_WORDS = ['true', 'yes', 'y', '1', 'x', 'wahr', 'ja'];
@@ -16,7 +19,10 @@ const FALSE_WORDS = ['false', 'no', 'n', '0', 'falsch', 'nein'];
 
 /** Reduces a header or a keyword to its letters and digits: "Next Due" and "next_due" both give "nextdue". */
 export function getKey(text: string): string {
-  return text.toLowerCase().replace(/[^a-z0-9äöüß]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^a-z0-9äöüß]/g, '');
 }
 
 function matchNumbers(text: string, pattern: RegExp): [number, number, number] | null {
@@ -55,6 +61,7 @@ function parseDateWithMonthName(text: string): LocalDate | null {
 }
 
 export function parseDate(text: string, fileOrder: DateOrder | null): string {
+  if (SERIAL_DATE.test(text)) return addDays(SERIAL_DATE_EPOCH, Number(text));
   const yearFirst = matchNumbers(text, YEAR_FIRST_DATE);
   if (yearFirst) return createDate(...yearFirst);
   const dotted = matchNumbers(text, DOTTED_DATE);
@@ -77,9 +84,10 @@ export function parseTime(text: string): LocalTime {
   return createTime(hourOfDay * 60 + minute);
 }
 
-/** Accepts the zero decimals that a spreadsheet's number format adds, but not "1.000", which may be a thousand. */
+/** Accepts a spreadsheet's number formats (3.00, 3.0E+00), but not "1.000", which may be a thousand. */
 export function parseInteger(text: string): number | string {
-  return /^[+-]?\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : text;
+  const digits = text.normalize('NFKC').replace(',', '.');
+  return /^[+-]?\d+(\.00?|(\.\d+)?e[+-]?\d+)?$/i.test(digits) ? Number(digits) : text;
 }
 
 export function parseBoolean(text: string): boolean | string {

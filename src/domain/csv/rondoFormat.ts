@@ -43,6 +43,7 @@ const CELL_PARSERS: Record<CsvColumn, (text: string, dateOrder: DateOrder | null
   giftDoneFor: parseDate,
 };
 
+const COUNTED_TYPES: unknown[] = ['everyNDays', 'everyNWeeks', 'everyNMonths'];
 const DATE_COLUMNS = CSV_COLUMNS.filter((column) => CELL_PARSERS[column] === parseDate);
 
 function readRecord({ rowNumber, getCell }: CsvRecord, dateOrder: DateOrder | null): RowResult {
@@ -55,6 +56,7 @@ function readRecord({ rowNumber, getCell }: CsvRecord, dateOrder: DateOrder | nu
   if (values.scheduleType === 'once') values.interval = 1;
   // An empty cell has no default where a neighbouring cell depends on it.
   if (values.interval !== undefined) values.scheduleType ??= '';
+  if (COUNTED_TYPES.includes(values.scheduleType)) values.interval ??= '';
   if (values.kind === 'birthday') values.birthDate ??= '';
 
   const result = validateRow(rowNumber, values, getCell);

@@ -7,12 +7,12 @@ import {
   type Instant,
   type LocalDateTime,
 } from '../localDate';
-import { parseBoolean } from './cellValues';
+import { parseBoolean, parseInteger } from './cellValues';
 import { validateRow, type CsvFormat, type CsvRecord, type RowResult } from './csvFormat';
 import { parseRecurrenceRule } from './recurrenceRule';
 
 const TIMESTAMP = /^(\d{4}-\d\d-\d\d)T(\d\d:\d\d):\d\d(?:\.\d+)?(?:Z|([+-])(\d\d):?(\d\d))$/;
-const OPEN_STATUSES = ['', '0'];
+const OPEN_STATUS = 0;
 
 /** Creating a formatter costs far more than using one, and a file has few time zones. */
 const formatters = new Map<string, Intl.DateTimeFormat | null>();
@@ -54,7 +54,9 @@ function readRecord({ rowNumber, getCell }: CsvRecord): RowResult {
     column,
     value: getCell(column),
   });
-  if (!OPEN_STATUSES.includes(getCell('Status'))) return { rowNumber, title, cause: 'completed' };
+  const status = getCell('Status') ? parseInteger(getCell('Status')) : OPEN_STATUS;
+  if (typeof status !== 'number') return skipCell('Status');
+  if (status !== OPEN_STATUS) return { rowNumber, title, cause: 'completed' };
 
   const dateHeader = getCell('Due Date') ? 'Due Date' : 'Start Date';
   if (getCell(dateHeader) === '') return { rowNumber, title, cause: 'dateMissing' };

@@ -1,6 +1,7 @@
-import type { LocalDate } from '../localDate';
+import { isLocalDate, type LocalDate } from '../localDate';
 import { parsePhraseInAnyLanguage } from '../phrase';
 import { findFixedDate, type Schedule } from '../schedule';
+import { getKey, parseDate } from './cellValues';
 import { validateRow, type CsvFormat, type CsvRecord, type RowResult, type RowValues } from './csvFormat';
 
 /** In Todoist, "every 2nd Monday" is monthly. The phrase parser would read it as every other Monday. */
@@ -21,6 +22,8 @@ function applyAnchorMode(schedule: Schedule, phrase: string): Schedule {
 function readTiming({ getCell }: CsvRecord, today: LocalDate): Omit<RowValues, 'title'> | null {
   const text = expandTodoistPhrase(getCell('DATE'));
   if (text === '') return {};
+  const date = parseDate(text, null);
+  if (isLocalDate(date)) return { nextDue: date };
   const language = getCell('DATE_LANG').toLowerCase() === 'de' ? 'de' : 'en';
   const phrase = parsePhraseInAnyLanguage({ text, language, today });
   if (!phrase.schedule || phrase.title !== '') return null;
@@ -41,7 +44,7 @@ function getProjectName(fileName: string): string {
 function groupTasks(records: CsvRecord[]): { task: CsvRecord; comments: string[] }[] {
   const groups: { task: CsvRecord; comments: string[] }[] = [];
   for (const record of records) {
-    const type = record.getCell('TYPE').toLowerCase();
+    const type = getKey(record.getCell('TYPE'));
     if (type === 'note') groups.at(-1)?.comments.push(record.getCell('CONTENT'));
     else if (type !== 'section' && type !== 'meta') groups.push({ task: record, comments: [] });
   }
@@ -57,7 +60,7 @@ export const TODOIST_FORMAT: CsvFormat = {
     return groupTasks(records).map(({ task, comments }): RowResult => {
       const { rowNumber, getCell } = task;
       const title = getCell('CONTENT');
-      if (getCell('TYPE').toLowerCase() !== 'task') {
+      if (getKey(getCell('TYPE')) !== 'task') {
         return { rowNumber, title, cause: 'invalidValue', column: 'TYPE', value: getCell('TYPE') };
       }
       const timing = readTiming(task, today);

@@ -27,7 +27,8 @@ const DATE_RULES: Rule[] = [
   { pattern: '(of )?next {offsetUnit}' },
   { pattern: '(of )?this {offsetUnit}', facts: { offset: 0 }, position: 'afterClause' },
   { pattern: '(the )?{offsetUnit} after next', facts: { offset: 2 } },
-  { pattern: `(on |due (on )?)((this|next) )?{weekday}|(this|next|this coming) ${WEEKDAY}` },
+  { pattern: `(on |due (on )?){weekday}|${ON}(next|this coming) ${WEEKDAY}` },
+  { pattern: `${ON}this ${WEEKDAY}`, facts: { offset: 0, offsetUnit: 'day' } },
   { pattern: `${ON}${WEEKDAY}`, position: 'end' },
   { pattern: '(this|next|(at|on|over) the) weekend', facts: { weekday: 6 } },
   { pattern: `${ON}(${WEEKDAY},? )?(the )?(${DAY_AND_MONTH}|${MONTH_AND_DAY})${YEAR}` },
@@ -121,10 +122,11 @@ export const ENGLISH_GRAMMAR: Grammar = {
     `(${EVERY}|on|first|last) (week|work|working |business )days?`,
     `(${EVERY}|the) (fifth|5th) {weekday}`,
     '(twice|{interval} times) ((a|per|every) (day|week|month)|daily|weekly|monthly)',
+    `(last day|end|start|beginning) of ${EVERY} (?!month)\\w+`,
     `except (on |in )?({weekday}s?|weekends?|{month})`,
   ],
   titleContext: /\b(for|of|about|last|since|before|after|black|good|easter|cyber) $/i,
   request:
     /^(please,? |(can|could) you (please )?)?(remind me|(set|add|create) (a |an? new )?reminder( for)?|reminder:|remember(?= to )|(don['’]t|do not) (let me )?forget)(?![a-z])/i,
-  removeRequestWords: (title) => title.replace(/^(to|that|about|of) (I (need|have) to )?|,? please$/gi, ''),
+  removeRequestWords: (title) => title.replace(/^(to|that|about|of) (I (need|have) to )?|(,? please\??|\?)$/gi, ''),
 };

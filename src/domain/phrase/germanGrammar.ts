@@ -14,7 +14,7 @@ const YEAR = '( {year})?';
 const OF_THE_MONTH = '(im monat|(des|eines) monats)';
 const OF_EVERY = '(eines |in )?jede[mns]';
 const DAY_AND_MONTH = '(({day} ?|{dayNumber} ){month}|{dayNumber}\\. ?{monthNumber}\\.)';
-const CLOCK_TIME = '({hour}([:.]{minute})?|{spokenHour}) ?uhr';
+const CLOCK_TIME = '({hour}([:.]{minute})?|(?!eine){spokenHour}) ?uhr';
 
 const DATE_RULES: Rule[] = [
   { pattern: '(noch )?heute( {dayPeriod})?', facts: { offset: 0, offsetUnit: 'day' } },
@@ -24,7 +24,9 @@ const DATE_RULES: Rule[] = [
   { pattern: `((im|in der|des) )?${NEXT} {offsetUnit}` },
   { pattern: '((im|in der) )?übernächste[nrs]? {offsetUnit}', facts: { offset: 2 } },
   { pattern: 'diese[nrs]? {offsetUnit}', facts: { offset: 0 }, position: 'afterClause' },
-  { pattern: `((am|dem) )?((${NEXT}|diese[mn]) )?${WEEKDAY}|am {shortWeekday}\\.?` },
+  { pattern: `((am|dem) )?(${NEXT} )?${WEEKDAY}|am {shortWeekday}\\.?` },
+  { pattern: '(?!so um){shortWeekday}\\.?(?=,? (um )?\\d+(:| uhr))' },
+  { pattern: `diese[mn] ${WEEKDAY}`, facts: { offset: 0, offsetUnit: 'day' } },
   { pattern: `(am )?übernächsten ${WEEKDAY}`, facts: { offset: 2, offsetUnit: 'week' } },
   { pattern: `(am|dieses|(am )?${NEXT}) wochenende`, facts: { weekday: 6 } },
   { pattern: `${ON}(${ANY_WEEKDAY},? (de[mnr] )?)?${DAY_AND_MONTH}( ?{year})?` },
@@ -92,8 +94,9 @@ const REPEAT_RULES: Rule[] = [
 
 const TIME_RULES: Rule[] = [
   { pattern: `(${AT}|bis )?${CLOCK_TIME}( {minute}(?= |$))?` },
-  { pattern: `${AT}({spokenHour} uhr {spokenMinute}|{hour}:{minute})` },
-  { pattern: `(${AT})?{hourFraction} {spokenHour}( uhr)?` },
+  { pattern: `${AT}({spokenHour} uhr {spokenMinute}|{hour}(:{minute}| ?h))` },
+  { pattern: `${AT}{hourFraction} {spokenHour}( uhr)?` },
+  { pattern: '{hourFraction} {spokenHour}( uhr)?', position: 'end' },
   { pattern: `${AT}({spokenMinute} nach|{minutesBefore} vor) {spokenHour}( uhr)?` },
   { pattern: `${AT}({hour}\\.{minute}|{spokenHour})`, position: 'end' },
   { pattern: '{hour}:{minute}', position: 'afterClause' },
@@ -130,6 +133,7 @@ export const GERMAN_GRAMMAR: Grammar = {
     `(${EVERY}|an|ersten|letzten) (werk|wochen|arbeits)tag(en)?|(werk|wochen)tags`,
     '(fünften|5\\.) {weekday}',
     '(?!ein|1\\D){interval}[- ]?(mal|x) ((pro|im|am|die|in der) (tag|woche|monat)|täglich|wöchentlich|monatlich)',
+    '(ende|anfang|letzten tag) (eines )?jede[ns] (quartals|jahres)',
     'außer (am |im )?({weekday}s?|wochenende|{month})',
   ],
   titleContext: /(^| )(für|von|vom|seit|vor|nach|guten|letzten|vergangenen) $/i,

@@ -48,7 +48,7 @@ function resolveSingleDate(facts: DateFacts, today: LocalDate): LocalDate | null
 
 function resolveRecurringSchedule(facts: Facts, unit: Unit, today: LocalDate): Schedule | null {
   const recurrence = resolveRecurrence(facts, unit);
-  const startDate = facts.start ? resolveDate(facts.start, today) : today;
+  const startDate = facts.start ? resolveSingleDate(facts.start, today) : today;
   if (!recurrence || !startDate) return null;
 
   const isLastDay = recurrence.scheduleType === 'everyNMonths' && recurrence.isLastDayOfMonth;

@@ -86,7 +86,7 @@ export const csv: typeof english = {
     invalidValue: '„{{value}}“ ist für „{{column}}“ nicht gültig.',
     noDueDate: 'Enddatum oder Saison lassen keinen Termin übrig.',
     unsupportedSchedule: 'Für „{{value}}“ hat Rondo keinen Rhythmus.',
-    completed: 'Die Aufgabe ist schon erledigt.',
+    completed: 'Die Aufgabe ist erledigt oder verworfen.',
     unclosedQuote: 'Ein Anführungszeichen wird nicht geschlossen. Die Zeilen danach fehlen womöglich auch.',
     tooManyCells: 'Die Zeile hat mehr Zellen als die Kopfzeile. Setze Text mit Kommas in Anführungszeichen.',
     listReadOnly: 'Die geteilte Liste „{{value}}“ nimmt ohne Plus keine neuen Erinnerungen an.',

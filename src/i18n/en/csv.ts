@@ -83,7 +83,7 @@ export const csv = {
     invalidValue: '“{{value}}” is not valid for “{{column}}”.',
     noDueDate: 'Its end date or season leaves no due date.',
     unsupportedSchedule: 'Rondo has no schedule for “{{value}}”.',
-    completed: 'It is already completed.',
+    completed: 'It is completed or abandoned.',
     unclosedQuote: 'A quotation mark is not closed. The rows after it may be missing too.',
     tooManyCells: 'It has more cells than the header. Put text with commas in quotation marks.',
     listReadOnly: 'The shared list “{{value}}” takes no new reminders without Plus.',

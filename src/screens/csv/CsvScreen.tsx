@@ -27,7 +27,9 @@ function ImportSection({ report, isBusy, pickFile }: CsvImport): ReactElement {
   const { t } = useLocalizer();
   return (
     <Section title={t('csv.import.title')}>
-      <Text color="textSecondary">{t('csv.import.message')}</Text>
+      <Text color="textSecondary" style={styles.introduction}>
+        {t('csv.import.message')}
+      </Text>
       {SOURCES.map(({ format, icon }, index) => (
         <FieldRow
           key={format}
@@ -106,6 +108,7 @@ export function CsvScreen({ navigation }: ScreenProps<'Csv'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.md },
   action: { marginTop: spacing.md },
   exportButton: { marginTop: spacing.lg, marginBottom: spacing.md },
 });

@@ -21,8 +21,8 @@ interface PhraseSuggestionProps {
   onApply: (fields: Partial<ReminderDraft>) => void;
 }
 
-/** Returns a line such as "Every other Tuesday · Tomorrow · 19:00". */
-function describeTiming(localizer: Localizer, phrase: ReminderPhrase, today: LocalDate): string {
+/** Returns facts such as "Every other Tuesday", "Tomorrow" and "19:00", the most important first. */
+function listTimingFacts(localizer: Localizer, phrase: ReminderPhrase, today: LocalDate): string[] {
   const { schedule, firstDue, notifyTime } = phrase;
   const isOneOff = schedule?.scheduleType === 'once';
   const facts = [
@@ -31,7 +31,7 @@ function describeTiming(localizer: Localizer, phrase: ReminderPhrase, today: Loc
     notifyTime && localizer.formatTime(notifyTime),
     schedule && describeLimits(localizer, schedule, today),
   ];
-  return facts.filter(Boolean).join(' · ');
+  return facts.filter((fact): fact is string => Boolean(fact));
 }
 
 /** Offers the schedule that the title describes. The draft changes only when the user taps it. */
@@ -47,7 +47,7 @@ export function PhraseSuggestion({ draft: { title }, onApply }: PhraseSuggestion
   );
   if (!phrase || !hasTiming(phrase) || phrase.title === '') return null;
 
-  const timing = describeTiming(localizer, phrase, today);
+  const facts = listTimingFacts(localizer, phrase, today);
   const newTitle = t('phrase.suggestion.newTitle', { title: phrase.title });
   const applyPhrase = (): void => {
     haptics.playSelection();
@@ -57,7 +57,7 @@ export function PhraseSuggestion({ draft: { title }, onApply }: PhraseSuggestion
   return (
     <Animated.View entering={FadeIn.duration(duration.fast)} aria-live="polite">
       <Pressable
-        aria-label={t('phrase.suggestion.label', { schedule: timing })}
+        aria-label={t('phrase.suggestion.label', { schedule: facts.join(', ') })}
         accessibilityHint={newTitle}
         onPress={applyPhrase}
         pressedScale={0.98}
@@ -67,8 +67,13 @@ export function PhraseSuggestion({ draft: { title }, onApply }: PhraseSuggestion
         <View style={styles.content}>
           <View style={styles.texts}>
             <Text variant="label" style={{ color }}>
-              {timing}
+              {facts[0]}
             </Text>
+            {facts.length > 1 && (
+              <Text variant="caption" style={{ color }}>
+                {facts.slice(1).join(' · ')}
+              </Text>
+            )}
             <Text variant="caption" numberOfLines={1} style={{ color }}>
               {newTitle}
             </Text>
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     minHeight: layout.touchTarget,
-    marginTop: spacing.md,
+    marginVertical: spacing.md,
     padding: spacing.lg,
     borderRadius: radius.card,
   },
