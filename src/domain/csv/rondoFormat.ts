@@ -54,6 +54,7 @@ function readRecord({ rowNumber, getCell }: CsvRecord, dateOrder: DateOrder | nu
   }
   // A one-off has no interval, so a 0 there is no error.
   if (values.scheduleType === 'once') values.interval = 1;
+  if (values.kind === 'birthday') Object.assign(values, { scheduleType: 'yearly', interval: 1, anchorMode: 'fixed' });
   // An empty cell has no default where a neighbouring cell depends on it.
   if (values.interval !== undefined) values.scheduleType ??= '';
   if (COUNTED_TYPES.includes(values.scheduleType)) values.interval ??= '';

@@ -10,6 +10,9 @@ export interface Clause {
   facts: Facts;
 }
 
+/** Sets a leading clause off from the title, as in "Friday: bins" and "Remind me Friday to call". */
+const LEADING_CLAUSE_END = /^([,:]| to | daran| an )/;
+
 const compiledGrammars = new Map<Grammar, CompiledGrammar>();
 
 /** Compiles on first use, which keeps the expressions out of app start-up. */
@@ -36,16 +39,34 @@ function isSeparator(text: string): boolean {
   return /^[\s,;:.!?()–-]*$/.test(text);
 }
 
-function hasValidPosition(clause: Clause, acceptedClauses: Clause[], text: string): boolean {
-  const isAdjacent = (left: Clause, right: Clause): boolean =>
-    left.endIndex <= right.startIndex && isSeparator(text.slice(left.endIndex, right.startIndex));
-  if (!clause.position || acceptedClauses.some((other) => isAdjacent(other, clause))) return true;
-  if (clause.position === 'afterClause') return false;
+function isFollowedBy(left: Clause, right: Clause, text: string): boolean {
+  return left.endIndex <= right.startIndex && isSeparator(text.slice(left.endIndex, right.startIndex));
+}
 
-  const textAfter = text.slice(clause.endIndex);
-  if (isSeparator(textAfter) || acceptedClauses.some((other) => isAdjacent(clause, other))) return true;
-  const beginsText = isSeparator(text.slice(0, clause.startIndex));
-  return beginsText && (clause.position === 'edge' || /^([,:]| to | daran| an )/.test(textAfter));
+/** Returns the candidates that only other candidates follow, as both words do in "Call Bob Friday morning". */
+function listTrailingCandidates(candidates: Clause[], text: string): Clause[] {
+  const trailingCandidates: Clause[] = [];
+  for (const candidate of [...candidates].sort((first, second) => second.startIndex - first.startIndex)) {
+    const isTrailing =
+      isSeparator(text.slice(candidate.endIndex)) ||
+      trailingCandidates.some((next) => isFollowedBy(candidate, next, text) && !hasConflict(candidate, next));
+    if (isTrailing) trailingCandidates.push(candidate);
+  }
+  return trailingCandidates;
+}
+
+/** Returns the candidates whose position is valid whichever other clauses are accepted. */
+function listPositionedCandidates(candidates: Clause[], text: string): Clause[] {
+  const trailingCandidates = listTrailingCandidates(candidates, text);
+  return candidates.filter((candidate) => {
+    const { position, startIndex, endIndex } = candidate;
+    if (!position) return true;
+    if (position === 'afterClause') return false;
+    if (trailingCandidates.includes(candidate)) return true;
+    if (!isSeparator(text.slice(0, startIndex))) return false;
+    const isSetOff = LEADING_CLAUSE_END.test(text.slice(endIndex));
+    return position === 'edge' || isSetOff || candidates.some((next) => isFollowedBy(candidate, next, text));
+  });
 }
 
 /** Lists the facts that no second clause may state. "Tomorrow" fixes the day and month too. */
@@ -79,9 +100,17 @@ export function findClauses(text: string, grammar: Grammar): Clause[] {
   if (getCompiledGrammar(grammar).unsupportedExpressions.some((expression) => text.search(expression) >= 0)) return [];
 
   const candidates = listCandidates(text, grammar).sort(compareCandidates);
+  const positionedCandidates = listPositionedCandidates(candidates, text);
   const clauses: Clause[] = [];
+  const adjoinsClause = (candidate: Clause): boolean =>
+    clauses.some(
+      (clause) =>
+        isFollowedBy(clause, candidate, text) ||
+        (candidate.position !== 'afterClause' && isFollowedBy(candidate, clause, text)),
+    );
   const isAcceptable = (candidate: Clause): boolean =>
-    !clauses.some((clause) => hasConflict(candidate, clause)) && hasValidPosition(candidate, clauses, text);
+    !clauses.some((clause) => hasConflict(candidate, clause)) &&
+    (positionedCandidates.includes(candidate) || adjoinsClause(candidate));
   // Each accepted clause can validate the position of a neighbour, so the search restarts.
   for (let clause = candidates.find(isAcceptable); clause; clause = candidates.find(isAcceptable)) clauses.push(clause);
   return clauses.sort((first, second) => first.startIndex - second.startIndex);

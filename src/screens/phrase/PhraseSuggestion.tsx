@@ -41,8 +41,9 @@ export function PhraseSuggestion({ draft: { title }, onApply }: PhraseSuggestion
   const { haptics } = useServices();
   const today = useToday();
   const { background, text: color } = useTheme().colors.tones.brand;
+  // A title and a timing need at least two words.
   const phrase = useMemo(
-    () => (title === '' ? null : parsePhraseInAnyLanguage({ text: title, language, today })),
+    () => (title.includes(' ') ? parsePhraseInAnyLanguage({ text: title, language, today }) : null),
     [title, language, today],
   );
   if (!phrase || !hasTiming(phrase) || phrase.title === '') return null;
