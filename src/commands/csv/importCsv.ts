@@ -1,28 +1,22 @@
 import { getNameKey, indexCategories, indexLists, planCsvImport, type CsvImportPlan } from './planCsvImport';
 import { convertToReminder, type ParsedCsv } from '../../domain/csv';
-import { DEFAULT_LIST, DEFAULT_LIST_ID, LABEL_COLORS, sortByOrder, type LabelColor } from '../../domain/list';
+import { getNextSortOrder, type Label } from '../../domain/label';
+import { DEFAULT_LIST, DEFAULT_LIST_ID, LABEL_COLORS } from '../../domain/list';
 import type { AppContext } from '../appContext';
 import { runTransaction, type Commit, type Transaction } from '../transaction';
-
-interface LabelFields {
-  id: string;
-  name: string;
-  color: LabelColor;
-  sortOrder: number;
-}
 
 /** Appends one label per name after `existingLabels`, with the colours in rotation. */
 function buildLabels(
   { createId }: Transaction,
   names: string[],
-  existingLabels: ReadonlyMap<string, { id: string; sortOrder: number }>,
-): LabelFields[] {
-  const lastSortOrder = sortByOrder(existingLabels.values()).at(-1)?.sortOrder ?? -1;
+  existingLabels: ReadonlyMap<string, Label>,
+): (Label & { name: string })[] {
+  const firstSortOrder = getNextSortOrder(existingLabels.values());
   return names.map((name, index) => ({
     id: createId(),
     name,
     color: LABEL_COLORS[(existingLabels.size + index) % LABEL_COLORS.length] ?? 'gray',
-    sortOrder: lastSortOrder + 1 + index,
+    sortOrder: firstSortOrder + index,
   }));
 }
 

@@ -6,6 +6,7 @@ import {
   type ParsedRow,
   type SkippedRow,
 } from '../../domain/csv';
+import type { Label } from '../../domain/label';
 import { DEFAULT_LIST_ID, sortByOrder } from '../../domain/list';
 import { LANGUAGES } from '../../domain/settings';
 import { getLocalizer, type Localizer } from '../../i18n/localizer';
@@ -26,7 +27,7 @@ export function getNameKey(name: string): string {
 }
 
 /** A built-in record answers to its name in every language; the app's language takes precedence. */
-function indexByName<T extends { id: string; sortOrder: number }>(
+function indexByName<T extends Label>(
   state: AppState,
   records: Iterable<T>,
   getName: (localizer: Localizer, record: T) => string,
