@@ -1,4 +1,15 @@
+import type { Page } from 'playwright-core';
+
 import type { Scene } from '../scene';
+
+/** Advances the clock and dismisses the notifications that this delivers. */
+function setDate(page: Page, date: string) {
+  return page.evaluate(async (newDate) => {
+    rondoDev.fakes.clock.setLocalTime(newDate);
+    await rondoDev.refreshApp();
+    rondoDev.fakes.notifier.state.setState({ delivered: [] });
+  }, date);
+}
 
 export const scenes: Scene[] = [
   {
@@ -9,7 +20,7 @@ export const scenes: Scene[] = [
       await tap('Oma Helga');
       await capture('2-detail');
       await tap(t('birthdays.gift.record'));
-      await page.evaluate(() => rondoDev.fakes.clock.setLocalTime('2027-01-14'));
+      await setDate(page, '2027-01-14');
       await capture('3-today');
       await tap(t('common.back'));
       await tap(t('common.addBirthday'));
@@ -47,6 +58,7 @@ export const scenes: Scene[] = [
       await tap(t('settings.calendarSync'));
       await tap(t('calendar.access.action'));
       await tap('Family', 'radio');
+      await page.getByText(t('calendar.sync.synced')).waitFor();
       await capture('1-synced');
       await page.evaluate(() => {
         rondoDev.fakes.calendar.removeCalendar('family');
@@ -71,6 +83,7 @@ export const scenes: Scene[] = [
       await tap(t('lists.list.delete'));
       await capture('3-list-delete');
       await tap(t('lists.list.trashContents'));
+      await capture('3-list-deleted');
       await tap(t('common.back'));
       await tap(t('settings.more.categories'));
       await tap(t('lists.reorder'));
@@ -85,6 +98,7 @@ export const scenes: Scene[] = [
       await tap('Descale the kettle');
       await tap(t('common.moreActions'));
       await tap(t('reminder.actions.saveTemplate'));
+      await capture('0-saved');
       await tap(t('common.back'));
       await tap(t('common.addReminder'));
       await capture('1-suggestions');
@@ -102,17 +116,19 @@ export const scenes: Scene[] = [
   {
     name: 'organize-inactive',
     async run({ page, t, tap, capture }) {
-      await page.evaluate(() => rondoDev.fakes.clock.setLocalTime('2027-02-08'));
+      await setDate(page, '2027-02-08');
       await tap(t('common.tabs.More'), 'tab');
       await tap(t('settings.more.paused'));
       await capture('1-paused');
       await tap(t('trash.menuLabel', { title: 'Mow the lawn' }));
       await tap(t('trash.moveToTrash'));
+      await capture('1-paused-empty');
       await tap(t('common.back'));
       await tap(t('settings.more.archive'));
       await tap(t('trash.menuLabel', { title: 'Renew the parking permit' }));
       await capture('2-archive');
       await tap(t('common.close'));
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
       await tap(t('common.back'));
       await tap(t('settings.more.trash'));
       await capture('3-trash');

@@ -1,43 +1,31 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { loadBirthdayCandidates } from '../../commands/birthdays/importBirthdays';
 import type { BirthdayCandidate } from '../../domain/birthday/calendarImport';
 import { useAppContext } from '../../hooks/useAppState';
+import { useAsyncValue, type AsyncState } from '../../hooks/useAsyncValue';
+
+const NO_CANDIDATES: readonly BirthdayCandidate[] = [];
 
 interface CandidateSearch {
-  status: 'loading' | 'loaded' | 'failed';
+  status: AsyncState<unknown>['status'];
   candidates: readonly BirthdayCandidate[];
+  retrySearch: () => void;
 }
 
-const LOADING: CandidateSearch = { status: 'loading', candidates: [] };
-
 /** Searches the calendars on mount, on each foreground and on `retrySearch`. */
-export function useBirthdayCandidates(): CandidateSearch & { retrySearch: () => void } {
+export function useBirthdayCandidates(): CandidateSearch {
   const context = useAppContext();
-  const [search, setSearch] = useState(LOADING);
-  const [attemptCount, setAttemptCount] = useState(0);
+  const loadCandidates = useCallback(() => loadBirthdayCandidates(context), [context]);
+  const [search, retrySearch] = useAsyncValue('loadBirthdayCandidates', loadCandidates);
 
-  useEffect(() => {
-    function searchCalendars(): void {
-      loadBirthdayCandidates(context).then(
-        (candidates) => setSearch({ status: 'loaded', candidates }),
-        (error: unknown) => {
-          context.services.logger.logError('loadBirthdayCandidates', error);
-          setSearch({ status: 'failed', candidates: [] });
-        },
-      );
-    }
+  useEffect(
+    () =>
+      context.services.lifecycle.subscribe((state) => {
+        if (state === 'active') retrySearch();
+      }),
+    [context, retrySearch],
+  );
 
-    searchCalendars();
-    return context.services.lifecycle.subscribe((state) => {
-      if (state === 'active') searchCalendars();
-    });
-  }, [context, attemptCount]);
-
-  function retrySearch(): void {
-    setSearch(LOADING);
-    setAttemptCount(attemptCount + 1);
-  }
-
-  return { ...search, retrySearch };
+  return { status: search.status, candidates: search.status === 'loaded' ? search.value : NO_CANDIDATES, retrySearch };
 }
