@@ -1,9 +1,9 @@
-import { buildReminder } from '../../../test/builders';
 import { parseBirthDate } from './birthDate';
 import { getNextLeapDay } from './calendarImport';
 import { parseBirthdayTitle } from './eventTitle';
 import { computeNextBirthday } from './nextBirthday';
 import { getUpcomingBirthday } from './upcomingBirthdays';
+import { buildReminder } from '../../../test/builders';
 
 describe('computeNextBirthday', () => {
   test.each([

@@ -60,7 +60,6 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps):
     label: t(`birthdays.editor.${part}`),
     placeholder: t(`birthdays.editor.${part}Placeholder`),
     value: value[part],
-    onChangeText: (text) => changePart(part, text),
     maxLength: part === 'year' ? 4 : 2,
     inputMode: 'numeric',
     selectTextOnFocus: true,
@@ -70,13 +69,17 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps):
     <Section title={t('birthdays.editor.birthDate')}>
       <View style={styles.inputs}>
         <View style={styles.shortInput}>
-          <TextField {...getInputProps('day')} />
+          <TextField {...getInputProps('day')} onChangeText={(text) => changePart('day', text)} />
         </View>
         <View style={styles.shortInput}>
-          <TextField {...getInputProps('month')} ref={monthInputRef} />
+          <TextField
+            {...getInputProps('month')}
+            onChangeText={(text) => changePart('month', text)}
+            ref={monthInputRef}
+          />
         </View>
         <View style={styles.longInput}>
-          <TextField {...getInputProps('year')} ref={yearInputRef} />
+          <TextField {...getInputProps('year')} onChangeText={(text) => changePart('year', text)} ref={yearInputRef} />
         </View>
       </View>
       {error ? (

@@ -44,6 +44,7 @@ function CandidateRow({
       <CardRow
         {...rowProps}
         role="listitem"
+        pointerEvents="none"
         aria-label={`${name}, ${date}, ${t('birthdays.import.sectionImported')}`}
         trailing={mark}
       />

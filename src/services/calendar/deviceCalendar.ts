@@ -34,7 +34,7 @@ function getCalendarInfo(calendar: ExpoCalendar): CalendarInfo {
     title,
     accountName: source?.name ?? '',
     isWritable: allowsModifications,
-    isLocal: source?.isLocalAccount === true || source?.type === SourceType.LOCAL,
+    isLocal: source?.isLocalAccount === true || source?.type === String(SourceType.LOCAL),
     isBirthdayCalendar:
       type === CalendarType.BIRTHDAYS || Boolean(ownerAccount?.endsWith(GOOGLE_CONTACTS_OWNER_SUFFIX)),
   };
