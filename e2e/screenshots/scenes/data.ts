@@ -132,7 +132,7 @@ export const scenes: Scene[] = [
       await capture('damaged');
       await tap(t('dates.yesterday'));
       await page.getByRole('alertdialog').getByText(t('common.restore'), { exact: true }).click();
-      await page.getByText('Descale the kettle').waitFor();
+      await page.getByRole('main').getByText('Descale the kettle').waitFor();
     },
   },
   {

@@ -9,7 +9,7 @@ import { BACKUP_FORMAT, encodeHeader, KEPT_BACKUP_COUNT } from '../../domain/bac
 import { UNDO_RETENTION_MS } from '../../runtime/subscribers/backupSubscriber';
 import { createBackup } from '../backups/createBackup';
 import { trashReminder } from '../reminders/changeReminder';
-import { runTransaction } from '../transaction';
+import { emptyTrash } from '../trash/deleteReminders';
 import { undoChanges } from '../undoChanges';
 
 /** The day's backup is taken first, so that it does not refer to the attachment. */
@@ -26,11 +26,9 @@ async function listStoredPaths(app: TestApp): Promise<string[]> {
   return [...app.services.fileStore.files.keys()].filter((path) => /^(attachments|thumbnails)\//.test(path));
 }
 
-function purgeReminder({ context }: TestApp, reminderId: string) {
-  return runTransaction(context, ({ state, deleteRecord }) => {
-    deleteRecord('reminders', reminderId);
-    for (const id of state.attachments.keys()) deleteRecord('attachments', id);
-  });
+async function purgeReminder({ context }: TestApp, reminderId: string) {
+  await trashReminder(context, reminderId);
+  await emptyTrash(context);
 }
 
 describe('picking', () => {
