@@ -1,5 +1,6 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
+import { DamagedDatabaseError } from './integrity';
 import { NewerDatabaseError } from './migrate';
 import {
   DATABASE_KEY_NAME,
@@ -8,7 +9,7 @@ import {
   MissingKeyError,
   openAppDatabase,
 } from './openDatabase';
-import { damageDatabase, getDatabasePath, listTitles, readDatabaseFiles } from '../../test/storageTools';
+import { damageDatabase, flipBit, getDatabasePath, listTitles, readDatabaseFiles } from '../../test/storageTools';
 import { launchTestApp, startTestApp, type TestServices } from '../../test/testApp';
 
 /** Returns the services of a stopped app that has one reminder and its daily backup. */
@@ -56,6 +57,30 @@ test('a damaged database is left as it is', async () => {
   await expect(openAppDatabase(services)).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
 
   expect(readFileSync(getDatabasePath(services)).equals(damagedBytes)).toBe(true);
+});
+
+test('damage that a launch does not read leads to recovery after the next daily check', async () => {
+  const services = await createUsedServices();
+  const database = await openAppDatabase(services);
+  const [[pageOffset]] = await database.runExclusive(({ connection }) =>
+    connection.executeQuery("SELECT (rootpage - 1) * 4096 FROM sqlite_master WHERE name = 'completions'"),
+  );
+  await database.close();
+  writeFileSync(getDatabasePath(services), flipBit(readFileSync(getDatabasePath(services)), Number(pageOffset)));
+  services.clock.setLocalTime('2027-01-12');
+
+  await (await launchTestApp(services)).stop();
+
+  await expect(openAppDatabase(services)).rejects.toThrow(DamagedDatabaseError);
+});
+
+test('a check that failed once does not block an intact database', async () => {
+  const services = await createUsedServices();
+  services.keyValueStore.items.set('integrityCheckDue', 'true');
+
+  await launchTestApp(services);
+
+  expect(services.keyValueStore.items.has('integrityCheckDue')).toBe(false);
 });
 
 test('a database of a newer app version is refused', async () => {

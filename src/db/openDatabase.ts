@@ -1,5 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+import { rejectDamagedDatabase } from './integrity';
 import { getSchemaVersion, migrateDatabase } from './migrate';
 import { createAppDatabase, type AppDatabase } from './session';
 import { BACKUP_DIRECTORY } from '../domain/backup';
@@ -81,7 +82,10 @@ async function rejectErasedDatabase({ fileStore }: Services, connection: SqlConn
 
 export async function openAppDatabase(services: Services): Promise<AppDatabase> {
   const location = await getActiveLocation(services);
-  return openDatabase(services, location, (connection) => rejectErasedDatabase(services, connection));
+  return openDatabase(services, location, async (connection) => {
+    await rejectErasedDatabase(services, connection);
+    await rejectDamagedDatabase(services, connection);
+  });
 }
 
 /**

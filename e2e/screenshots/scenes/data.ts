@@ -148,7 +148,7 @@ export const scenes: Scene[] = [
       await scrollToEnd();
       await capture('editor');
       await tap(t('common.save'));
-      await page.getByRole('button', { name: PDF.name }).first().click({ trial: true });
+      await page.getByRole('heading', { name: t('attachments.title') }).waitFor();
       await scrollToEnd();
       await capture('detail');
       await tap('Kettle.png');

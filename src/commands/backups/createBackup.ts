@@ -1,5 +1,6 @@
 import { listBackupFiles, rotateBackups, writeBackup } from './backupFiles';
 import { takeSnapshot } from './snapshots';
+import { monitorIntegrity } from '../../db/integrity';
 import type { Backup, BackupReason } from '../../domain/backup';
 import { getToday } from '../../services/clock/clock';
 import type { AppContext } from '../appContext';
@@ -15,11 +16,13 @@ export function createBackup(context: AppContext, reason: BackupReason): Promise
   });
 }
 
-/** Takes a backup unless there is one of the current local day. */
+/** Checks the database and takes a backup, unless there is one of the current local day. */
 export async function createDailyBackup(context: AppContext): Promise<void> {
   const { clock } = context.services;
   const backupDates = (await listBackupFiles(context.services)).map(
     ({ createdAt }) => clock.getLocalDateTime(createdAt).date,
   );
-  if (!backupDates.includes(getToday(clock))) await createBackup(context, 'daily');
+  if (backupDates.includes(getToday(clock))) return;
+  await context.database.runExclusive(({ connection }) => monitorIntegrity(context.services, connection));
+  await createBackup(context, 'daily');
 }

@@ -19,13 +19,14 @@ interface ImportFormProps {
   /** Shown until a file is chosen. */
   message: string;
   applyExport: ApplyExport;
+  onBusyChange: (isBusy: boolean) => void;
 }
 
-export function ImportForm({ message, applyExport }: ImportFormProps): ReactElement {
+export function ImportForm({ message, applyExport, onBusyChange }: ImportFormProps): ReactElement {
   const styles = useStyles();
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { file, progress, error, chooseFile, submitPassphrase } = useExportImport(applyExport);
+  const { file, progress, error, chooseFile, submitPassphrase } = useExportImport(applyExport, onBusyChange);
   const [passphrase, setPassphrase] = useState('');
   const [isShown, setIsShown] = useState(false);
   const fileError = error?.field === 'file' && <FieldError message={error.message} />;

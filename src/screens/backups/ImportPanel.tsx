@@ -22,15 +22,13 @@ export function ImportPanel({ onBusyChange, onFinish }: ImportPanelProps): React
   const [result, setResult] = useState<ImportResult | null>(null);
 
   const applyExport: ApplyExport = async (unlockedExport, onProgress) => {
-    onBusyChange(true);
-    try {
-      setResult(await importData(context, unlockedExport, onProgress));
-    } finally {
-      onBusyChange(false);
-    }
+    setResult(await importData(context, unlockedExport, onProgress));
   };
 
-  if (!result) return <ImportForm message={t('backups.transfer.importMessage')} applyExport={applyExport} />;
+  if (!result)
+    return (
+      <ImportForm message={t('backups.transfer.importMessage')} applyExport={applyExport} onBusyChange={onBusyChange} />
+    );
 
   const counts = [
     { icon: 'checkbox-outline', label: t('backups.transfer.reminders'), count: result.reminderCount },

@@ -59,7 +59,9 @@ function RecoveryImport({ onBack, onRecovered }: { onBack: () => void; onRecover
   const styles = useStyles();
   const services = useServices();
   const { t } = useLocalizer();
-  useEffect(() => services.lifecycle.subscribeToBackPress(onBack), [services, onBack]);
+  // Leaving during an import would allow a second recovery to run beside it.
+  const [isBusy, setIsBusy] = useState(false);
+  useEffect(() => services.lifecycle.subscribeToBackPress(() => !isBusy && onBack()), [services, isBusy, onBack]);
 
   const applyExport: ApplyExport = async (unlockedExport, onProgress) => {
     await recoverDatabase(services, (context) => importData(context, unlockedExport, onProgress));
@@ -69,10 +71,10 @@ function RecoveryImport({ onBack, onRecovered }: { onBack: () => void; onRecover
   return (
     <>
       <View style={styles.bar}>
-        <IconButton icon="chevron-back" size={26} label={t('common.back')} onPress={onBack} />
+        <IconButton icon="chevron-back" size={26} label={t('common.back')} disabled={isBusy} onPress={onBack} />
       </View>
       <ScrollBody>
-        <ImportForm message={t('backups.recovery.importMessage')} applyExport={applyExport} />
+        <ImportForm message={t('backups.recovery.importMessage')} applyExport={applyExport} onBusyChange={setIsBusy} />
       </ScrollBody>
     </>
   );

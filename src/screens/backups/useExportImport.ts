@@ -21,7 +21,7 @@ export interface ExportImport {
 }
 
 /** Picks and unlocks an export file and passes it to `applyExport`. Needs no database, so recovery uses it too. */
-export function useExportImport(applyExport: ApplyExport): ExportImport {
+export function useExportImport(applyExport: ApplyExport, onBusyChange: (isBusy: boolean) => void): ExportImport {
   const { filePicker, cipher, logger } = useServices();
   const localizer = useLocalizer();
   const [selection, setSelection] = useState<{ file: PickedFile; lockedExport: LockedExport } | null>(null);
@@ -73,8 +73,10 @@ export function useExportImport(applyExport: ApplyExport): ExportImport {
     }
     Keyboard.dismiss();
     setError(null);
+    onBusyChange(true);
     runningImportRef.current = importSelection(selection.lockedExport, passphrase).catch(showError);
     await runningImportRef.current;
+    onBusyChange(false);
     setProgress(null);
   }
 
