@@ -50,7 +50,7 @@ export function editContract(context: AppContext, edit: ContractEdit): Promise<C
     const draft = applyDifference(currentDraft, edit.initialDraft, edit.draft);
     checkContractDraft(transaction, draft);
 
-    const prepared = prepareReminder(transaction, getReminderDraft(draft, transaction.today));
+    const prepared = prepareReminder(transaction, getReminderDraft(draft, transaction.today), reminder);
     const hasSameTerms = isDeepEqual(getDraftTerms(draft), getDraftTerms(currentDraft));
     const { schedule, nextDue } = hasSameTerms ? reminder : prepared;
     transaction.saveRecord('reminders', {

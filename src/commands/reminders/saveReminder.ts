@@ -30,9 +30,16 @@ function resolveList({ lists }: AppState, draft: ReminderDraft): ReminderDraft {
   return lists.has(draft.listId) ? draft : { ...draft, listId: DEFAULT_LIST_ID };
 }
 
-/** Checks `draft` and returns the reminder to save, for commands that create one inside their own transaction. */
-export function prepareReminder({ state, createId, now }: Transaction, draft: ReminderDraft): Unversioned<Reminder> {
-  checkDraft(state, draft);
+/**
+ * Checks `draft` and returns a reminder built from it, for commands with their own transaction.
+ * An edit passes `previous`, whose list and nagging need no new access.
+ */
+export function prepareReminder(
+  { state, createId, now }: Transaction,
+  draft: ReminderDraft,
+  previous?: Reminder,
+): Unversioned<Reminder> {
+  checkDraft(state, draft, previous);
   return buildReminder(resolveList(state, draft), createId(), now);
 }
 
