@@ -1,4 +1,4 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 
 import { createRepository } from './repository';
 import { syncChannels, syncEntries } from './schema/sync';
@@ -13,6 +13,12 @@ export type SyncEntry = typeof syncEntries.$inferSelect;
 export const channelRepository = createRepository(syncChannels);
 export const entryRepository = createRepository(syncEntries);
 
+/** Tombstones go first, which frees space. Reminders go last, so that none arrives before the history it includes. */
+function getUploadOrder({ tableName, record }: Change): number {
+  if (record === null) return 0;
+  return tableName === 'reminders' ? 2 : 1;
+}
+
 export function createEntry(
   channelId: string,
   change: Change,
@@ -21,7 +27,8 @@ export function createEntry(
 ): SyncEntry {
   const { tableName, id: recordId } = change;
   const localVersion = localRecord && `${localRecord.updatedAt}:${localRecord.deviceId}`;
-  return { id: `${channelId}/${recordId}`, channelId, tableName, recordId, status, localVersion, change };
+  const uploadOrder = getUploadOrder(change);
+  return { id: `${channelId}/${recordId}`, channelId, tableName, recordId, status, localVersion, uploadOrder, change };
 }
 
 /** Returns the entries of `recordIds` by record identifier. */
@@ -38,13 +45,12 @@ function hasStatus(channelId: string, status: SyncEntry['status']): ReturnType<t
   return and(eq(syncEntries.channelId, channelId), eq(syncEntries.status, status));
 }
 
-/** Tombstones come first and reminders last, so that no reminder arrives before the history that it includes. */
 export function listPendingEntries({ orm }: SqlSession, channelId: string, limit: number): Promise<SyncEntry[]> {
   return orm
     .select()
     .from(syncEntries)
     .where(hasStatus(channelId, 'pending'))
-    .orderBy(sql`${syncEntries.localVersion} IS NOT NULL`, sql`${syncEntries.tableName} = 'reminders'`)
+    .orderBy(syncEntries.uploadOrder)
     .limit(limit);
 }
 

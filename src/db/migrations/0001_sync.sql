@@ -15,7 +15,8 @@ CREATE TABLE `syncEntries` (
 	`recordId` text NOT NULL,
 	`status` text NOT NULL,
 	`localVersion` text,
+	`uploadOrder` integer NOT NULL,
 	`change` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `syncEntriesByStatus` ON `syncEntries` (`channelId`,`status`);
+CREATE INDEX `syncEntriesByStatus` ON `syncEntries` (`channelId`,`status`,`uploadOrder`);

@@ -25,11 +25,13 @@ export const syncEntries = sqliteTable(
     channelId: text().notNull(),
     tableName: text().notNull(),
     recordId: text().notNull(),
-    /** `pending` awaits upload. `deferred` is not applied, because the local record belongs to another list. */
+    /** `pending` awaits upload. `deferred` cannot be applied yet: its reminder is deleted or in another list. */
     status: text({ enum: ['synced', 'pending', 'deferred'] }).notNull(),
     /** `<updatedAt>:<deviceId>` of the local record that `change` reflects; `null` when there is none. */
     localVersion: text(),
+    /** Pending entries are uploaded in ascending order of this value. */
+    uploadOrder: integer().notNull(),
     change: text({ mode: 'json' }).$type<Change>().notNull(),
   },
-  (table) => [index('syncEntriesByStatus').on(table.channelId, table.status)],
+  (table) => [index('syncEntriesByStatus').on(table.channelId, table.status, table.uploadOrder)],
 );
