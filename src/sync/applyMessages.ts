@@ -58,10 +58,16 @@ function storeChange(merge: Merge, change: Change, status: SyncEntry['status'], 
   const version = getLocalVersion(change, stored);
   const content = toLocalRecord(channel, change, transaction.state);
   const record = content && { ...content, ...version };
+  // A member's tombstone for an unknown identifier could hide a built-in record.
+  const isDeletable = id !== DEFAULT_LIST_ID && (stored !== undefined || !channel.share);
   if (record) transaction.importRecord(tableName, record);
-  else if (id !== DEFAULT_LIST_ID && (stored ?? !channel.share))
-    transaction.importTombstone({ tableName, id, ...version });
+  else if (isDeletable) transaction.importTombstone({ tableName, id, ...version });
   entries.set(id, createEntry(channel.id, change, status, record));
+}
+
+/** Keeps `change` for a later merge and leaves the local record alone. A tombstone leaves nothing to apply later. */
+function deferChange({ channel, entries }: Merge, change: Change): void {
+  entries.set(change.id, createEntry(channel.id, change, change.record ? 'deferred' : 'synced', null));
 }
 
 function deleteOrphanedAttachments({ state, deleteRecord }: Transaction, winners: readonly Change[]): void {
@@ -82,8 +88,8 @@ async function addMissingCategories(transaction: Transaction, messages: readonly
   );
   const tombstones = await tombstoneRepository.listBy(session, 'id', [...missingCategories.keys()]);
   for (const { id } of tombstones) missingCategories.delete(id);
-  let sortOrder = Math.max(0, ...[...state.categories.values()].map((category) => category.sortOrder));
-  for (const category of missingCategories.values()) saveRecord('categories', { ...category, sortOrder: ++sortOrder });
+  const sortOrder = Math.max(0, ...[...state.categories.values()].map((category) => category.sortOrder)) + 1;
+  for (const category of missingCategories.values()) saveRecord('categories', { ...category, sortOrder });
 }
 
 async function mergeWinners(merge: Merge, winners: Change[], replacedHistory: Map<string, Completion>): Promise<void> {
@@ -96,11 +102,17 @@ async function mergeWinners(merge: Merge, winners: Change[], replacedHistory: Ma
   }
   const storedHistory = await recordRepositories.completions.listBy(session, 'reminderId', reminderIds);
   const { deviceId } = state.settings;
-  const { derivedChanges, orphanedEntryIds } = mergeChanges({ winners, storedReminders, storedHistory, deviceId });
+  const { derivedChanges, orphanedEntryIds, deferredEntryIds } = mergeChanges({
+    winners,
+    storedReminders,
+    storedHistory,
+    deviceId,
+  });
 
   for (const change of winners) {
     const records = change.tableName === 'completions' ? replacedHistory : state[change.tableName];
-    storeChange(merge, change, 'synced', records.get(change.id));
+    if (deferredEntryIds.has(change.id)) deferChange(merge, change);
+    else storeChange(merge, change, 'synced', records.get(change.id));
   }
   for (const change of derivedChanges) storeChange(merge, change, 'pending', state.reminders.get(change.id));
   for (const id of orphanedEntryIds) transaction.deleteRecord('completions', id);
@@ -125,7 +137,7 @@ export async function applyMessages(
   // A reminder that moves between two shared lists can arrive in the new one before it has left the old one.
   const applicableWinners = winners.filter((change) => {
     if (!touchesForeignRecord(channel, change, state, replacedHistory)) return true;
-    merge.entries.set(change.id, createEntry(channel.id, change, change.record ? 'deferred' : 'synced', null));
+    deferChange(merge, change);
     return false;
   });
   await mergeWinners(merge, applicableWinners, replacedHistory);

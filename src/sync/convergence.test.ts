@@ -12,6 +12,7 @@ import { changeReminder, snoozeReminder } from '../commands/reminders/changeRemi
 import { completeReminder, skipReminder } from '../commands/reminders/completeReminder';
 import { createReminder } from '../commands/reminders/saveReminder';
 import { runTransaction, type Commit } from '../commands/transaction';
+import { deleteReminderRecords } from '../commands/trash/deleteReminders';
 import { undoChanges } from '../commands/undoChanges';
 import { recordRepositories } from '../db/repositories';
 import { TransportError } from '../domain/sharing/transportError';
@@ -127,7 +128,7 @@ async function performAction(simulation: Simulation, device: Device, action: str
   if (action === 'snooze') return snoozeReminder(device, reminderId);
   if (action === 'delete') {
     simulation.deletedReminderIds.add(reminderId);
-    return runTransaction(device, ({ deleteRecord }) => deleteRecord('reminders', reminderId));
+    return runTransaction(device, (transaction) => deleteReminderRecords(transaction, [reminderId]));
   }
   if (action === 'undo') {
     const commit = simulation.lastCompletions.get(device);

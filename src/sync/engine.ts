@@ -90,6 +90,7 @@ async function pullChanges(context: AppContext, channelId: string, transport: Tr
   let pulled: PulledChanges = { messages: [], envelopeCount: 0, cursor };
   for (let hasMore = true; hasMore;) {
     const page = await transport.pullChanges(pulled.cursor);
+    if (page.hasMore && page.cursor === pulled.cursor) throw new TransportError('serverError');
     hasMore = page.hasMore;
     pulled.messages.push(...(await openEnvelopes(context, transport.codec, page.changes)));
     pulled.envelopeCount += page.changes.length;

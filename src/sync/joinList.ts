@@ -39,7 +39,9 @@ async function fetchPreview(context: AppContext, invitation: Invitation): Promis
   const messages: Message[] = [];
   let page: ListPage | undefined;
   do {
-    page = await shareApi.getList(invitation, page?.cursor ?? null);
+    const cursor: string | null = page?.cursor ?? null;
+    page = await shareApi.getList(invitation, cursor);
+    if (page.hasMore && page.cursor === cursor) throw new TransportError('serverError');
     messages.push(...(await openEnvelopes(context, codec, page.changes)));
   } while (page.hasMore);
   // The owner's first upload has not arrived yet.

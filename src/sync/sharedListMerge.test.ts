@@ -14,6 +14,7 @@ import { snoozeReminder } from '../commands/reminders/changeReminder';
 import { completeReminder } from '../commands/reminders/completeReminder';
 import { loadHistory } from '../commands/reminders/history';
 import { runTransaction } from '../commands/transaction';
+import { deleteReminderRecords } from '../commands/trash/deleteReminders';
 import { undoChanges } from '../commands/undoChanges';
 import { BUILT_IN_CATEGORIES } from '../domain/category';
 import { DEFAULT_LIST_ID } from '../domain/list';
@@ -30,7 +31,7 @@ async function editOffline(apps: TestApp[], edit: () => Promise<unknown>) {
 }
 
 function deleteReminder(app: TestApp, reminderId: string) {
-  return runTransaction(app.context, ({ deleteRecord }) => deleteRecord('reminders', reminderId));
+  return runTransaction(app.context, (transaction) => deleteReminderRecords(transaction, [reminderId]));
 }
 
 describe('concurrent changes', () => {
@@ -96,6 +97,29 @@ describe('concurrent changes', () => {
     await syncDevices(owner, member);
 
     expect(member.getReminder(reminderId).title).toBe('Water filter');
+  });
+
+  test('the history of a restored reminder survives arriving before the reminder', async () => {
+    const { owner, member, reminderId } = await startSharedList();
+    await completeReminder(owner.context, reminderId);
+    await syncDevices(owner, member);
+    const [reminder, [entry]] = [owner.getReminder(reminderId), await loadHistory(owner.context, reminderId)];
+    await deleteReminder(owner, reminderId);
+    await syncDevices(owner, member);
+
+    await runTransaction(owner.context, ({ saveRecord: save }) => {
+      save('reminders', reminder);
+      save('completions', entry);
+    });
+    const { shareApi } = owner.services;
+    const { postChanges } = shareApi;
+    shareApi.postChanges = async (access, changes) => {
+      shareApi.postChanges = postChanges;
+      for (const change of changes) await postChanges(access, [change]).then(member.refresh);
+    };
+    await syncDevices(owner, member);
+
+    for (const app of [owner, member]) expect(await loadHistory(app.context, reminderId)).toHaveLength(1);
   });
 
   test('Undo of a Done holds against a later rename that still includes the Done', async () => {

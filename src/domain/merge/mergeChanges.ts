@@ -17,8 +17,10 @@ export interface MergeInput {
 export interface MergeResult {
   /** New reminder versions that include history which the winner had not seen. Other devices need them too. */
   derivedChanges: Change<'reminders'>[];
-  /** History entries of deleted reminders. */
+  /** Stored history entries of deleted reminders, to be deleted too. */
   orphanedEntryIds: string[];
+  /** Incoming history entries of deleted reminders. They must wait, because a restored reminder follows its history. */
+  deferredEntryIds: Set<string>;
 }
 
 interface ReminderGroup {
@@ -51,14 +53,14 @@ function groupByReminder({ winners, storedHistory }: MergeInput): Map<string, Re
 
 /** The merge of iCloud sync and shared lists: computes what follows from storing `winners`. Linear in its input. */
 export function mergeChanges(input: MergeInput): MergeResult {
-  const result: MergeResult = { derivedChanges: [], orphanedEntryIds: [] };
+  const result: MergeResult = { derivedChanges: [], orphanedEntryIds: [], deferredEntryIds: new Set() };
   for (const [reminderId, { winner, storedHistory, incomingEntries }] of groupByReminder(input)) {
     const base = winner ?? input.storedReminders.get(reminderId);
     // History can arrive before its reminder.
     if (!base) continue;
     if (!base.record) {
-      for (const { id } of storedHistory) if (!incomingEntries.has(id)) result.orphanedEntryIds.push(id);
-      for (const [id, entry] of incomingEntries) if (entry) result.orphanedEntryIds.push(id);
+      for (const { id } of storedHistory) if (incomingEntries.get(id) !== null) result.orphanedEntryIds.push(id);
+      for (const [id, entry] of incomingEntries) if (entry) result.deferredEntryIds.add(id);
       continue;
     }
 
