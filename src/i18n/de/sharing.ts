@@ -13,11 +13,6 @@ export const sharing: typeof english = {
     title: 'Teilen ist nicht verfügbar',
     message: 'Diese Version von Rondo hat keinen Server zum Teilen. Deine Erinnerungen funktionieren wie gewohnt.',
   },
-  defaultList: {
-    title: 'Diese Liste bleibt privat',
-    message: 'Deine erste Liste lässt sich nicht teilen. Lege für Gemeinsames eine neue Liste an und teile diese.',
-    action: 'Liste anlegen',
-  },
   missingList: { title: 'Diese Liste gibt es nicht mehr', message: 'Sie wurde gelöscht oder du hast sie verlassen.' },
   otherDevice: {
     title: 'Auf einem anderen Gerät geteilt',
@@ -91,7 +86,7 @@ export const sharing: typeof english = {
     showList: 'Liste anzeigen',
   },
   cloud: {
-    title: 'iCloud-Abgleich',
+    title: 'iCloud-Sync',
     switchLabel: 'Mit iCloud abgleichen',
     offTitle: 'Gleich auf iPhone und iPad',
     offMessage: 'Rondo hält deine Erinnerungen auf allen Geräten mit deinem Apple Account aktuell.',

@@ -11,11 +11,6 @@ export const sharing = {
     title: 'Sharing isn’t available',
     message: 'This version of Rondo was built without a sharing server. Your reminders work as usual.',
   },
-  defaultList: {
-    title: 'This list stays private',
-    message: 'Your first list can’t be shared. Create a list for the things you do together and share that one.',
-    action: 'Create a list',
-  },
   missingList: { title: 'This list is gone', message: 'It was deleted, or you have left it.' },
   otherDevice: {
     title: 'Shared from another device',

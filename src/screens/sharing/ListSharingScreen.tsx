@@ -4,13 +4,12 @@ import { NoticeScreen, SharingUnavailableScreen } from './NoticeScreen';
 import { SharedList } from './SharedList';
 import { StartSharing } from './StartSharing';
 import { useInvitationSender, useKeepAsPrivate } from './useSharingActions';
-import { DEFAULT_LIST_ID } from '../../domain/list';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function ListSharingScreen({ route, navigation }: ScreenProps<'ListSharing'>): ReactElement {
+export function ListSharingScreen({ route }: ScreenProps<'ListSharing'>): ReactElement {
   const { t } = useLocalizer();
   const { shareApi } = useServices();
   const list = useAppState(({ lists }) => lists.get(route.params.listId));
@@ -44,15 +43,5 @@ export function ListSharingScreen({ route, navigation }: ScreenProps<'ListSharin
     );
   }
   if (shareApi.serverUrl === null) return <SharingUnavailableScreen />;
-  if (list.id === DEFAULT_LIST_ID) {
-    return (
-      <NoticeScreen
-        icon="lock-closed-outline"
-        title={t('sharing.defaultList.title')}
-        message={t('sharing.defaultList.message')}
-        action={{ label: t('sharing.defaultList.action'), onPress: () => navigation.replace('ListEditor') }}
-      />
-    );
-  }
   return <StartSharing list={list} onShared={(newShareId) => void invitationSender.sendInvitation(newShareId)} />;
 }

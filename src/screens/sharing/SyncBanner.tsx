@@ -17,11 +17,14 @@ import { getListName } from '../../i18n/recordNames';
 import { getSyncStatus, type ChannelState } from '../../store/syncState';
 import { createStyles, layout, radius, spacing, useTheme } from '../../theme';
 
-/** An upload in progress, or being offline with nothing to send, needs no banner. */
-function needsAttention(channel: ChannelState): boolean {
+function needsUserAction(channel: ChannelState): boolean {
   const status = getSyncStatus(channel);
-  if (status !== 'synced' && status !== 'waiting') return true;
-  return channel.rejectedCount > 0 || (channel.failure !== null && channel.pendingCount > 0);
+  return (status !== 'synced' && status !== 'waiting') || channel.rejectedCount > 0;
+}
+
+/** An upload in progress, or being offline with nothing to send, needs no banner. */
+function needsBanner(channel: ChannelState): boolean {
+  return needsUserAction(channel) || (channel.failure !== null && channel.pendingCount > 0);
 }
 
 function ProblemBanner({ channel }: { channel: ChannelState }): ReactElement {
@@ -45,7 +48,7 @@ function ProblemBanner({ channel }: { channel: ChannelState }): ReactElement {
     <Banner
       {...STATUS_STYLES[status]}
       title={title}
-      message={describeSyncProblem(localizer, channel)}
+      message={status === 'waiting' ? undefined : describeSyncProblem(localizer, channel)}
       action={action}
     />
   );
@@ -85,12 +88,12 @@ export function SyncBanner({ listId }: { listId: string | null }): ReactElement 
     ({ settings }) => settings.cloudSync && getFeatureAccess('cloudSync', settings) === 'available',
   );
   const selectedChannel = [...channels.values()].find(({ share }) => share?.listId === listId);
-  if (selectedChannel?.share && !needsAttention(selectedChannel)) {
+  if (selectedChannel?.share && !needsUserAction(selectedChannel)) {
     return <SharedListSummary channel={selectedChannel} share={selectedChannel.share} />;
   }
 
   const visibleChannels = [...channels.values()].filter(({ share }) => (share ? listId === null : isCloudActive));
-  const problemChannel = selectedChannel ?? visibleChannels.find(needsAttention);
+  const problemChannel = selectedChannel ?? visibleChannels.find(needsBanner);
   return problemChannel ? <ProblemBanner channel={problemChannel} /> : null;
 }
 
