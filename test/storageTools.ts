@@ -5,8 +5,8 @@ import { buildReminder } from './builders';
 import type { TestServices } from './testApp';
 import type { AppContext } from '../src/commands/appContext';
 import { changeAttachments } from '../src/commands/attachments/changeAttachments';
-import { exportData } from '../src/commands/backups/exportData';
 import { inspectExport, unlockExport } from '../src/commands/backups/openExport';
+import { shareExport } from '../src/commands/backups/shareExport';
 import { runTransaction } from '../src/commands/transaction';
 import { DATABASE_NAME } from '../src/db/openDatabase';
 import { createMemorySource } from '../src/domain/backup';
@@ -43,7 +43,7 @@ export function listTitles({ store }: AppContext): string[] {
 }
 
 export async function createExportFile(context: AppContext): Promise<SharedFile> {
-  await exportData(context, PASSPHRASE);
+  await shareExport(context, PASSPHRASE);
   return (context.services as TestServices).shareSheet.sharedFiles.at(-1);
 }
 

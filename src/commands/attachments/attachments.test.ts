@@ -53,7 +53,7 @@ describe('picking', () => {
   test.each([
     ['accepted', buildPdf()],
     ['refused', { ...buildPdf(), bytes: new Uint8Array(10) }],
-  ])('the plaintext copy of an %s file is deleted', async (_outcome, file) => {
+  ])('the plaintext copy of a file that is %s is deleted', async (_outcome, file) => {
     const { context, services } = await startTestApp({ hasPlus: true });
     services.filePicker.nextPick = file;
 

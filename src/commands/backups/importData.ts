@@ -1,6 +1,6 @@
 import { rotateBackups, writeBackup } from './backupFiles';
-import type { ProgressListener } from './exportData';
 import type { UnlockedExport } from './openExport';
+import type { ProgressListener } from './shareExport';
 import { readSnapshot, takeSnapshot, writeWithVersions } from './snapshots';
 import { extractPrivateRecords, planImport } from '../../domain/backup';
 import type { TableName } from '../../domain/records';

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
-import type { ProgressListener } from './exportData';
+import type { ProgressListener } from './shareExport';
 import { decodeSnapshot } from './snapshots';
 import {
   checkHeader,

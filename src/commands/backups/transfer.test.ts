@@ -2,9 +2,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { listBackups } from './backupFiles';
-import { exportData } from './exportData';
 import { importData } from './importData';
 import { inspectExport, type UnlockedExport } from './openExport';
+import { shareExport } from './shareExport';
 import { decodeSnapshot, takeSnapshot } from './snapshots';
 import { loadDemoData } from '../../../dev/demoData';
 import {
@@ -165,7 +165,7 @@ describe('exporting', () => {
     await attachPdf(context, await saveReminder(context, {}));
     const onProgress = jest.fn();
 
-    await exportData(context, PASSPHRASE, onProgress);
+    await shareExport(context, PASSPHRASE, onProgress);
 
     expect(onProgress.mock.calls.flat()).toEqual([
       { step: 'key' },
@@ -179,6 +179,6 @@ describe('exporting', () => {
     await attachPdf(context, await saveReminder(context, {}));
     services.fileStore.files.clear();
 
-    expect(await exportData(context, PASSPHRASE)).toEqual({ omittedFileCount: 1 });
+    expect(await shareExport(context, PASSPHRASE)).toEqual({ omittedFileCount: 1 });
   });
 });

@@ -1,5 +1,5 @@
 export * from './backup';
-export * from './exportFile';
+export * from './transferFile';
 export * from './fileFormat';
 export * from './sharedLists';
 export * from './snapshot';

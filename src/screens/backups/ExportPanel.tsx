@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { PASSPHRASE_INPUT_PROPS } from './passphraseInput';
 import { selectHasItems } from './selectHasItems';
 import { TransferProgressView } from './TransferProgressView';
-import { exportData, type ExportResult, type TransferProgress } from '../../commands/backups/exportData';
+import { shareExport, type ExportResult, type TransferProgress } from '../../commands/backups/shareExport';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -54,7 +54,7 @@ export function ExportPanel({ onBusyChange }: { onBusyChange: (isBusy: boolean) 
     if (problem) return;
     Keyboard.dismiss();
     onBusyChange(true);
-    const outcome = await runCommand((context) => exportData(context, passphrase, setProgress));
+    const outcome = await runCommand((context) => shareExport(context, passphrase, setProgress));
     onBusyChange(false);
     setProgress(null);
     if (outcome.isSuccess) setResult(outcome.value);

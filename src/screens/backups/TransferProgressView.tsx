@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { TransferProgress } from '../../commands/backups/exportData';
+import type { TransferProgress } from '../../commands/backups/shareExport';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useLocalizer } from '../../hooks/useLocalizer';

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ProgressListener, TransferProgress } from '../../commands/backups/exportData';
 import { inspectExport, unlockExport, type LockedExport, type UnlockedExport } from '../../commands/backups/openExport';
+import type { ProgressListener, TransferProgress } from '../../commands/backups/shareExport';
 import { FileFormatError, normalizePassphrase } from '../../domain/backup';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';

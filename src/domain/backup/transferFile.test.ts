@@ -1,4 +1,4 @@
-import { normalizePassphrase, validateNewPassphrase } from './exportFile';
+import { normalizePassphrase, validateNewPassphrase } from './transferFile';
 
 test.each([
   ['nine char', 'nine char', 'tooShort'],

@@ -43,7 +43,7 @@ async function createKey(cipher: Cipher, passphrase: string): Promise<{ key: Uin
 }
 
 /** Encrypts everything with `passphrase` and opens the share sheet. One attachment at a time is in memory. */
-export async function exportData(
+export async function shareExport(
   context: AppContext,
   passphrase: string,
   onProgress?: ProgressListener,
