@@ -10,7 +10,7 @@ import {
   syncDevices,
 } from '../../test/syncHelpers';
 import type { TestApp } from '../../test/testApp';
-import { snoozeReminder } from '../commands/reminders/changeReminder';
+import { snoozeReminder, trashReminder } from '../commands/reminders/changeReminder';
 import { completeReminder } from '../commands/reminders/completeReminder';
 import { loadHistory } from '../commands/reminders/history';
 import { runTransaction } from '../commands/transaction';
@@ -18,6 +18,7 @@ import { deleteReminderRecords } from '../commands/trash/deleteReminders';
 import { undoChanges } from '../commands/undoChanges';
 import { BUILT_IN_CATEGORIES } from '../domain/category';
 import { DEFAULT_LIST_ID } from '../domain/list';
+import { MILLISECONDS_PER_DAY } from '../domain/localDate';
 
 /** Runs `edit` while the devices are offline, then syncs them in the given order. */
 async function editOffline(apps: TestApp[], edit: () => Promise<unknown>) {
@@ -120,6 +121,30 @@ describe('concurrent changes', () => {
     await syncDevices(owner, member);
 
     for (const app of [owner, member]) expect(await loadHistory(app.context, reminderId)).toHaveLength(1);
+  });
+
+  test('a phone that was away does not purge a reminder that a partner has restored', async () => {
+    const { owner, member, reminderId } = await startSharedList();
+    await trashReminder(owner.context, reminderId);
+    await syncDevices(owner, member);
+
+    await editOffline([owner, member], async () => {
+      await patchReminder(owner, reminderId, { state: 'active', trashedAt: null });
+      advanceClock(member, 31 * MILLISECONDS_PER_DAY);
+      await member.refresh();
+    });
+
+    expect(member.getReminder(reminderId).state).toBe('active');
+  });
+
+  test('a shared reminder is purged after 30 days in the Trash and a sync', async () => {
+    const { owner, member, reminderId } = await startSharedList();
+    await trashReminder(owner.context, reminderId);
+
+    advanceClock(owner, 31 * MILLISECONDS_PER_DAY);
+    await syncDevices(owner, owner, member);
+
+    expect(member.getReminder(reminderId)).toBeUndefined();
   });
 
   test('Undo of a Done holds against a later rename that still includes the Done', async () => {

@@ -2,6 +2,7 @@ import { recordRepositories } from '../../db/repositories';
 import type { Reminder } from '../../domain/reminder';
 import { isPurgeDue } from '../../domain/trash';
 import type { AppContext } from '../appContext';
+import { loadSyncedTimes } from '../sharing/syncedTime';
 import { runTransaction, type Transaction } from '../transaction';
 
 /** Permanently deletes the reminders with their completions and attachment rows, inside `transaction`. */
@@ -30,7 +31,13 @@ export function emptyTrash(context: AppContext): Promise<void> {
   return deleteMatchingReminders(context, ({ state }) => state === 'trashed');
 }
 
-export function purgeTrash(context: AppContext): Promise<void> {
-  const now = context.services.clock.getNow();
-  return deleteMatchingReminders(context, (reminder) => isPurgeDue(reminder, now));
+/** A synced reminder waits for a sync after its purge time, because another device may have restored it. */
+export async function purgeTrash(context: AppContext): Promise<void> {
+  await runTransaction(context, async (transaction) => {
+    const getSyncedTime = await loadSyncedTimes(transaction);
+    const reminderIds = [...transaction.state.reminders.values()]
+      .filter((reminder) => reminder.state === 'trashed' && isPurgeDue(reminder, getSyncedTime(reminder.listId)))
+      .map(({ id }) => id);
+    await deleteReminderRecords(transaction, reminderIds);
+  });
 }
