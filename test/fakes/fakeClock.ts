@@ -5,6 +5,8 @@ import type { Instant, LocalDate, LocalTime, TimeZone } from '../../src/domain/l
 import type { Clock } from '../../src/services/clock/clock';
 import { createTimeZone } from '../../src/services/clock/timeZone';
 
+const QUARTER_HOUR_MS = 15 * 60_000;
+
 export interface FakeClock extends Clock {
   state: StoreApi<{ offsetMs: number; timeZoneName: string }>;
   setNow: (instant: Instant) => void;
@@ -13,7 +15,14 @@ export interface FakeClock extends Clock {
 
 /** Converts in the named IANA zone, whatever the zone of the process is. */
 export function createNamedTimeZone(getName: () => string): TimeZone {
-  return createTimeZone((instant) => tzOffset(getName(), new Date(instant)) * 60_000);
+  // `tzOffset` is slow, and an offset changes only on a quarter hour.
+  const offsets = new Map<string, number>();
+  return createTimeZone((instant) => {
+    const key = `${getName()} ${Math.floor(instant / QUARTER_HOUR_MS)}`;
+    const offset = offsets.get(key) ?? tzOffset(getName(), new Date(instant)) * 60_000;
+    offsets.set(key, offset);
+    return offset;
+  });
 }
 
 /** The time is `getBaseTime()` plus an offset, so the default clock stands still until it is set. */

@@ -19,7 +19,8 @@ export const scenes: Scene[] = [
       await capture('working');
       await changeSystem(page, { supportedUrgentMode: 'alarmChannel', hasExactAlarmPermission: false });
       await capture('inexact');
-      await changeSystem(page, { pending: [], isSchedulingRefused: true, hasExactAlarmPermission: true });
+      const pending = await page.evaluate(() => rondoDev.fakes.notifier.state.getState().pending.slice(1));
+      await changeSystem(page, { pending, isSchedulingRefused: true, hasExactAlarmPermission: true });
       await capture('incomplete');
       await changeSystem(page, {
         permission: 'denied',

@@ -81,7 +81,10 @@ function listAdvanceNotices(reminder: Reminder, occurrenceDate: LocalDate, timeZ
 }
 
 /** Returns the last occurrence date of `reminder` that can have a notification inside `window`. */
-function getLastOccurrenceDate({ leadDays, person }: Reminder, { lastDate, lastOccurrenceDates }: PlanWindow): LocalDate {
+function getLastOccurrenceDate(
+  { leadDays, person }: Reminder,
+  { lastDate, lastOccurrenceDates }: PlanWindow,
+): LocalDate {
   const noticeDays = person && person.giftLeadDays > leadDays ? person.giftLeadDays : leadDays;
   return (lastOccurrenceDates[noticeDays] ??= addDays(lastDate, noticeDays));
 }

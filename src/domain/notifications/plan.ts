@@ -1,7 +1,14 @@
 import { countDueReminders } from '../agenda';
 import { addDays, type Instant, type LocalDate, type LocalDateTime, type TimeZone } from '../localDate';
 import type { Reminder } from '../reminder';
-import { CANDIDATE_KINDS, canNotifyInWindow, listCandidates, MAX_NAG_REPEATS, type Candidate, type PlanWindow } from './candidates';
+import {
+  CANDIDATE_KINDS,
+  canNotifyInWindow,
+  listCandidates,
+  MAX_NAG_REPEATS,
+  type Candidate,
+  type PlanWindow,
+} from './candidates';
 import { listSummaryTimes } from './overdueSummary';
 
 /** iOS discards pending notifications beyond this count. */

@@ -43,8 +43,8 @@ export const notifications: typeof english = {
     body: 'So erinnert dich Rondo.',
   },
   health: {
-    working: 'Deine Erinnerungen kommen an',
-    off: 'Deine Erinnerungen kommen nicht an',
+    working: 'Erinnerungen kommen an',
+    off: 'Erinnerungen kommen nicht an',
     inexact: 'Erinnerungen können sich verspäten',
     incomplete: 'Einige Erinnerungen kommen nicht an',
   },
@@ -92,7 +92,9 @@ export const notifications: typeof english = {
     empty: 'Nichts geplant. Mitteilungen erscheinen hier, sobald eine Erinnerung ansteht.',
     time: '{{day}}, {{time}}',
     kinds: {
-      due: 'Fällig',
+      task: 'Fällig',
+      birthday: 'Geburtstag',
+      contract: 'Letzter Kündigungstag',
       early: 'Vorab',
       gift: 'Geschenk',
       snooze: 'Aufgeschoben',

@@ -88,7 +88,9 @@ export const notifications = {
     empty: 'Nothing is planned. Notifications appear here once a reminder has a date ahead.',
     time: '{{day}}, {{time}}',
     kinds: {
-      due: 'Due',
+      task: 'Due',
+      birthday: 'Birthday',
+      contract: 'Last day to cancel',
       early: 'Early notice',
       gift: 'Gift',
       snooze: 'Snoozed',

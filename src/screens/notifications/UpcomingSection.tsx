@@ -14,21 +14,24 @@ import { spacing } from '../../theme';
 
 const ROW_COUNT = 5;
 
-const KIND_ICONS: Record<PlannedNotification['kind'], IconName> = {
-  due: 'calendar-outline',
+const KIND_ICONS = {
+  task: 'checkbox-outline',
+  birthday: 'balloon-outline',
+  contract: 'document-text-outline',
   early: 'hourglass-outline',
   gift: 'gift-outline',
   snooze: 'moon-outline',
   nag: 'sync-outline',
   summary: 'list-outline',
-};
+} satisfies Record<string, IconName>;
 
 function UpcomingRow({ notification }: { notification: PlannedNotification }): ReactElement {
   const localizer = useLocalizer();
   const { t, formatTime } = localizer;
   const today = useToday();
   const openReminder = useOpenReminder();
-  const { kind, reminder, date, time } = notification;
+  const { reminder, date, time } = notification;
+  const kind = notification.kind === 'due' ? notification.reminder.kind : notification.kind;
   const timeText = t('notifications.upcoming.time', {
     day: describeDay(localizer, date, today),
     time: formatTime(time),

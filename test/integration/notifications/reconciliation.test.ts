@@ -189,6 +189,15 @@ describe('permissions', () => {
     expect(listPending(app)).toHaveLength(1);
   });
 
+  test('withdrawing the permission cancels everything', async () => {
+    const app = await startTestApp();
+    await addSuccessiveOneOffs(app, 3);
+
+    app.services.notifier.state.setState({ permission: 'denied' });
+
+    expect(await app.listPendingTimes()).toEqual([]);
+  });
+
   test('an urgent reminder is time-sensitive until alarms are allowed', async () => {
     const app = await startTestApp();
     app.services.notifier.state.setState({ urgentPermission: 'undetermined' });
