@@ -51,7 +51,8 @@ export const csv: typeof english = {
     emptyMessage: 'Sie hat eine Kopfzeile und nichts darunter.',
   },
   result: {
-    title: 'Import fertig',
+    title: 'Importiert',
+    done: 'Fertig',
     undo: 'Import widerrufen',
     undone: 'Import widerrufen',
   },

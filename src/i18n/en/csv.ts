@@ -49,6 +49,7 @@ export const csv = {
   },
   result: {
     title: 'Import complete',
+    done: 'Done',
     undo: 'Undo import',
     undone: 'Import undone',
   },

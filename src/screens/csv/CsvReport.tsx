@@ -20,7 +20,7 @@ function ReportFooter({ report, isBusy, pickFile, importFile, undoImport, onDone
   if (changes) {
     return (
       <>
-        <Button label={t('common.done')} onPress={onDone} />
+        <Button label={t('csv.result.done')} onPress={onDone} />
         <Button variant="plain" label={t('csv.result.undo')} isBusy={isBusy} onPress={() => undoImport(changes)} />
       </>
     );
