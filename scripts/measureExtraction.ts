@@ -4,7 +4,11 @@ import { FIRST_HELD_OUT_DOCUMENTS } from '../test/contractDocuments/firstHeldOut
 import { scoreDocuments } from '../test/contractDocuments/labelledDocument';
 import { SECOND_HELD_OUT_DOCUMENTS } from '../test/contractDocuments/secondHeldOutDocuments';
 
-const DOCUMENT_SETS = { development: DEVELOPMENT_DOCUMENTS, firstHeldOut: FIRST_HELD_OUT_DOCUMENTS, secondHeldOut: SECOND_HELD_OUT_DOCUMENTS };
+const DOCUMENT_SETS = {
+  development: DEVELOPMENT_DOCUMENTS,
+  firstHeldOut: FIRST_HELD_OUT_DOCUMENTS,
+  secondHeldOut: SECOND_HELD_OUT_DOCUMENTS,
+};
 
 for (const [name, documents] of Object.entries(DOCUMENT_SETS)) {
   const scores = scoreDocuments(documents);

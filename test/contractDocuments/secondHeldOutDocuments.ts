@@ -1,10 +1,10 @@
 import type { LabelledDocument } from './labelledDocument';
 
-/** Written after the last change to the extractor. Tuning it on these documents invalidates their figures. */
+/** Written after the fixes for the first set. docs/contracts.md has the figures of the first run. */
 export const SECOND_HELD_OUT_DOCUMENTS: LabelledDocument[] = [
-{
-name: "German DSL order confirmation",
-text: `Hansanetz Kommunikation GmbH | Speicherweg 4 | 28195 Bremen
+  {
+    name: 'German DSL order confirmation',
+    text: `Hansanetz Kommunikation GmbH | Speicherweg 4 | 28195 Bremen
 Auftragsbestätigung Nr. 5521907 vom 02.05.2026
 Kundennummer 70 445 812
 Ihr Produkt: DSL 250 mit Festnetz-Flat
@@ -16,11 +16,21 @@ Einmalige Kosten
 Versandkosten 6,95 €
 Die Mindestvertragslaufzeit beträgt 24 Monate, die Kündigungsfrist einen Monat.
 Ohne Kündigung verlängert sich der Vertrag auf unbestimmte Zeit.`,
-expected: { provider: "Hansanetz Kommunikation GmbH", customerNumber: "70 445 812", startDate: "2026-05-19", minTermMonths: 24, renewalMonths: 1, notice: { noticeDays: 0, noticeMonths: 1 }, cost: "42.99", costPeriod: "month", currency: "EUR" },
-},
-{
-name: "German climbing gym with numbered clauses",
-text: `Felsenfest Boulderhalle GmbH
+    expected: {
+      provider: 'Hansanetz Kommunikation GmbH',
+      customerNumber: '70 445 812',
+      startDate: '2026-05-19',
+      minTermMonths: 24,
+      renewalMonths: 1,
+      notice: { noticeDays: 0, noticeMonths: 1 },
+      cost: '42.99',
+      costPeriod: 'month',
+      currency: 'EUR',
+    },
+  },
+  {
+    name: 'German climbing gym with numbered clauses',
+    text: `Felsenfest Boulderhalle GmbH
 Vereinbarung über eine Mitgliedschaft, Mitglieds-ID 48812
 § 1 Beginn und Dauer
 (1) Der Vertrag beginnt zum 15.09.2026.
@@ -32,11 +42,21 @@ die Mitgliedschaft um jeweils drei Monate.
 (2) Für die Einweisung fallen einmalig 20,00 € an.
 § 3 Widerruf
 Online geschlossene Verträge können innerhalb von 14 Tagen widerrufen werden.`,
-expected: { provider: "Felsenfest Boulderhalle GmbH", customerNumber: "48812", startDate: "2026-09-15", minTermMonths: 12, renewalMonths: 3, notice: { noticeDays: 56, noticeMonths: 0 }, cost: "52.00", costPeriod: "month", currency: "EUR" },
-},
-{
-name: "German legal insurance with recognition noise",
-text: `Justa Rechtsschutz SE
+    expected: {
+      provider: 'Felsenfest Boulderhalle GmbH',
+      customerNumber: '48812',
+      startDate: '2026-09-15',
+      minTermMonths: 12,
+      renewalMonths: 3,
+      notice: { noticeDays: 56, noticeMonths: 0 },
+      cost: '52.00',
+      costPeriod: 'month',
+      currency: 'EUR',
+    },
+  },
+  {
+    name: 'German legal insurance with recognition noise',
+    text: `Justa Rechtsschutz SE
 Vers1cherungsschein
 Versicherungsscheinnummer RS 4410.2287
 Versicherungsbeginn: 1. Jun1 2026
@@ -47,11 +67,21 @@ Jahresbeitrag (brutto): 1.O68,4O €
 Der Vertrag verlängert sich stillschweigend um jeweils ein Jahr.
 Kündigungsfrist: drei Monate zum Ablauf
 Widerrufsfrist: vierzehn Tage`,
-expected: { provider: "Justa Rechtsschutz SE", customerNumber: "RS 4410.2287", startDate: "2026-06-01", minTermMonths: 36, renewalMonths: 12, notice: { noticeDays: 0, noticeMonths: 3 }, cost: "1068.40", costPeriod: "year", currency: "EUR" },
-},
-{
-name: "Austrian electricity",
-text: `Almstrom Vertriebs GmbH
+    expected: {
+      provider: 'Justa Rechtsschutz SE',
+      customerNumber: 'RS 4410.2287',
+      startDate: '2026-06-01',
+      minTermMonths: 36,
+      renewalMonths: 12,
+      notice: { noticeDays: 0, noticeMonths: 3 },
+      cost: '1068.40',
+      costPeriod: 'year',
+      currency: 'EUR',
+    },
+  },
+  {
+    name: 'Austrian electricity',
+    text: `Almstrom Vertriebs GmbH
 Stromliefervertrag
 Kundennr.: 1100 4587
 Lieferstart: 01.04.2026
@@ -61,11 +91,21 @@ Bindungsfrist: 12 Monate
 Danach läuft der Vertrag unbefristet und kann unter Einhaltung einer Frist von zwei
 Wochen gekündigt werden.
 Rücktrittsrecht: 14 Tage`,
-expected: { provider: "Almstrom Vertriebs GmbH", customerNumber: "1100 4587", startDate: "2026-04-01", minTermMonths: 12, renewalMonths: 1, notice: { noticeDays: 14, noticeMonths: 0 }, cost: "78.00", costPeriod: "month", currency: "EUR" },
-},
-{
-name: "British broadband letter",
-text: `Fernleaf Broadband Limited
+    expected: {
+      provider: 'Almstrom Vertriebs GmbH',
+      customerNumber: '1100 4587',
+      startDate: '2026-04-01',
+      minTermMonths: 12,
+      renewalMonths: 1,
+      notice: { noticeDays: 14, noticeMonths: 0 },
+      cost: '78.00',
+      costPeriod: 'month',
+      currency: 'EUR',
+    },
+  },
+  {
+    name: 'British broadband letter',
+    text: `Fernleaf Broadband Limited
 5 Mill Lane, Leeds LS1 4AB
 Dear Mr Example,
 Your account number: FB-3309127
@@ -74,11 +114,21 @@ You'll pay £27.00 each month, and a one-off £9.99 for router delivery.
 When the minimum period ends, the service continues monthly until you cancel.
 To leave, you need to give us thirty days' notice.
 You have the right to withdraw within 14 days of delivery.`,
-expected: { provider: "Fernleaf Broadband Limited", customerNumber: "FB-3309127", startDate: "2026-03-23", minTermMonths: 18, renewalMonths: 1, notice: { noticeDays: 30, noticeMonths: 0 }, cost: "27.00", costPeriod: "month", currency: "GBP" },
-},
-{
-name: "Alarm monitoring agreement",
-text: `SERVICE AGREEMENT
+    expected: {
+      provider: 'Fernleaf Broadband Limited',
+      customerNumber: 'FB-3309127',
+      startDate: '2026-03-23',
+      minTermMonths: 18,
+      renewalMonths: 1,
+      notice: { noticeDays: 30, noticeMonths: 0 },
+      cost: '27.00',
+      costPeriod: 'month',
+      currency: 'GBP',
+    },
+  },
+  {
+    name: 'Alarm monitoring agreement',
+    text: `SERVICE AGREEMENT
 Sentinel Home Security Inc.
 Customer #: 0048-22190
 1. Term. This Agreement commences on January 5, 2027 and continues for an initial
@@ -87,6 +137,16 @@ term of three (3) years.
 unless either party gives written notice at least ninety (90) days prior to expiration.
 3. Fees. Customer shall pay a quarterly monitoring fee of USD 119.85 and an
 installation charge of USD 199.00.`,
-expected: { provider: "Sentinel Home Security Inc.", customerNumber: "0048-22190", startDate: "2027-01-05", minTermMonths: 36, renewalMonths: 12, notice: { noticeDays: 90, noticeMonths: 0 }, cost: "119.85", costPeriod: "quarter", currency: "USD" },
-},
+    expected: {
+      provider: 'Sentinel Home Security Inc.',
+      customerNumber: '0048-22190',
+      startDate: '2027-01-05',
+      minTermMonths: 36,
+      renewalMonths: 12,
+      notice: { noticeDays: 90, noticeMonths: 0 },
+      cost: '119.85',
+      costPeriod: 'quarter',
+      currency: 'USD',
+    },
+  },
 ];

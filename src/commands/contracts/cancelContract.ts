@@ -1,6 +1,6 @@
+import { AppError } from '../../domain/appError';
 import { findNextDeadline } from '../../domain/contract';
 import { isLocalDate, type LocalDate } from '../../domain/localDate';
-import { AppError } from '../../domain/appError';
 import type { AppContext } from '../appContext';
 import { getContractReminder } from './getContractReminder';
 import { requireFeature } from '../requireFeature';

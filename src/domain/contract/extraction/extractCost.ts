@@ -55,7 +55,7 @@ const TOTAL_WORD = /gesamt|summe|abschlag|zahlbeitrag|zu zahlen|\btotal|direct d
 const OTHER_AMOUNT = matchAny(
   /einmal|anschluss(?:preis|gebuhr|kosten)|aufnahme|bereitstellung|aktivierung|einrichtung|startpaket|versand|kaution|mahn|rucklast|pauschale|geratepreis|kaufpreis/,
   /one[ -](?:off|time)|set-?up|joining|activation|upfront|enrol|initiation|installation|deposit|\blate\b|exit fee|(?:cancellation|termination|admin\w*|maintenance) (?:fee|charge)/,
-  /rabatt|bonus|gutschrift|nachlass|sparen|ersparnis|\bstatt\b|ersten? (?:\S+ )?(?:monat|jahr)|bis zum \d+\. monat|monate? 1 ?(?:-|bis)|discount|credit\b(?! card)|\bsav(?:e|ing)|first (?:\S+ )?(?:month|year)|introductory|months 1 ?-/,
+  /rabatt|bonus|gutschrift|nachlass|sparen|ersparnis|\bstatt\b|ersten? (?:\S+ )?(?:monat|jahr)|bis (?:zum )?\d+\. monat|monate? 1 ?(?:-|bis)|discount|credit\b(?! card)|\bsav(?:e|ing)|first (?:\S+ )?(?:month|year)|introductory|months 1 ?-/,
   /(?:versicherungs|deckungs)summe|selbstbe|\bbis zu\b|hochst|rente|erstattung|excess|deductible|limit\b|\bup to\b|sum insured|benefit|\bcap\b/,
   /netto|\bnet\b|davon|darin|of which|^(?:\S+ )?(?:versicherungs+teuer|mwst|umsatzsteuer|vat|insurance premium tax)|option|zusatz|add-on|\bextra\b/,
   /kwh|pro (?:minute|sms|gb)|per (?:minute|text|gb|visit)|standing charge|voraussichtlich|estimated/,

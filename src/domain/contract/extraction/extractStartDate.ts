@@ -23,7 +23,7 @@ const CONNECTORS = String.raw`(?:[ :-]|\b(?:ist|der|am|ab|zum|dem|mit|wirkung|de
 
 const START_LABEL = matchAny(
   /(?:\b|vertrags|versicherungs|liefer|belieferungs|laufzeit|mitglieds(?:chafts)?|abo-?|miet|leistungs|bezugs)(?:beginn|start)(?:datum|termin)?/,
-  /\b(?:beginnt|startet)(?: (?:ihre?|deine?|die|der) \w+)?|beliefern (?:sie|dich)|mitglied (?:ab|seit)|eintritt(?:sdatum)?|laufzeit(?: vom)?|(?:versicherungs|vertrags)dauer(?: vom)?|aktivierung(?:sdatum)?/,
+  /\b(?:beginnt|startet)(?: (?:ihre?|deine?|die|der) \w+)?|beliefern (?:sie|dich)|mitglied (?:ab|seit)|eintritt(?:sdatum)?|laufzeit(?: vom)?|(?:versicherungs|vertrags)dauer(?: vom)?|(?:aktivierung|schaltung)(?:sdatum|stermin)?/,
   /\b(?:start(?:s|ed|ing)?|begins?|began|commenc(?:es?|ing|ement)|effective|inception|activation)(?: date)?|member since|period of (?:insurance|cover)|policy period/,
 );
 const START_BEFORE_DATE = new RegExp(`(?:${START_LABEL.source})${CONNECTORS}`);

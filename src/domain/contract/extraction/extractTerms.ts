@@ -43,7 +43,7 @@ const SPECIAL_CASE = matchAny(
 );
 
 const TERM_LABEL = matchAny(
-  /laufzeit|(?:vertrags|versicherungs|mindest\w*)dauer|(?:vertrags|mindest)bindung/,
+  /laufzeit|(?:vertrags|versicherungs|mindest\w*)dauer|(?:vertrags|mindest)bindung|bindungsfrist/,
   /(?:minimum|initial|fixed|contract|commitment|policy|membership)(?: \w+)? (?:term|period|length|duration)/,
   /^(?:the )?(?:term|duration)|commitment|period of (?:insurance|cover)/,
 );

@@ -1,7 +1,7 @@
 /** The word stems that the rules depend on, without diacritics. */
 const KEYWORD_STEMS =
   `kundig laufzeit mindest monat woche jahr jahrlich monatlich verlanger frist beginn beitrag preis gebuhr
-  abschlag nummer mitglied vertrag widerruf einmalig anschluss funf zwolf marz betragt fruhestens spatestens
+  abschlag nummer mitglied vertrag widerruf einmalig anschluss funf zwolf marz april juni juli betragt fruhestens spatestens
   month monthly minimum notice cancel renew initial customer number policy annual`.split(/\s+/);
 
 /** Transliterations and the characters that text recognition returns in place of a letter. */

@@ -40,7 +40,7 @@ function isContinuation(previousLine: string, line: string, nextLine: string): b
 }
 
 function joinLines(paragraph: string, line: string): string {
-  const isHyphenated = /[a-zäöü]-$/.test(paragraph) && /^[a-zäöü]/.test(line);
+  const isHyphenated = /[a-zäöü]-$/.test(paragraph.slice(-2)) && /^[a-zäöü]/.test(line);
   return isHyphenated ? paragraph.slice(0, -1) + line : `${paragraph} ${line}`;
 }
 
