@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../hooks/useLocalizer';
 import { useServices } from '../hooks/useServices';
+import { useShowToast } from '../hooks/useToast';
 import { CONTENT_COLUMN, createStyles, layout, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -40,19 +41,21 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { lifecycle } = useServices();
   const { t } = useLocalizer();
+  const showToast = useShowToast();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
+    showToast(null);
     sheetRef.current?.present();
     const unsubscribe = lifecycle.subscribeToBackPress(() => sheetRef.current?.dismiss());
     return () => {
       isMountedRef.current = false;
       unsubscribe();
     };
-  }, [lifecycle]);
+  }, [lifecycle, showToast]);
 
   // The library also reports the dismissal that follows an unmount, when another sheet may already be open.
   function handleDismiss(): void {

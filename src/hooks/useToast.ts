@@ -6,4 +6,5 @@ export interface Toast {
   onUndo?: () => void;
 }
 
-export const [ShowToastProvider, useShowToast] = createRequiredContext<(toast: Toast) => void>('ShowToast');
+/** `null` hides the current toast. */
+export const [ShowToastProvider, useShowToast] = createRequiredContext<(toast: Toast | null) => void>('ShowToast');

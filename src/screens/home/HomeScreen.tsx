@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HomeEmptyState } from './HomeEmptyState';
@@ -37,8 +37,7 @@ export function HomeScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
   const listId = useAppState(({ lists }) => lists.get(route.params?.listId ?? '')?.id ?? null);
   // `null` while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
-  const deferredQuery = useDeferredValue(query ?? '');
-  const searchTerms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
+  const searchTerms = useMemo(() => parseSearchTerms(query ?? ''), [query]);
   const { heldReminders, completeAndHold } = useHeldCompletion();
   const sections = useHomeSections({ listId, searchTerms, heldReminders });
 
