@@ -62,7 +62,7 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps):
     value: value[part],
     maxLength: part === 'year' ? 4 : 2,
     inputMode: 'numeric',
-    selectTextOnFocus: true,
+    selectTextOnFocus: value[part] !== '',
   });
 
   return (

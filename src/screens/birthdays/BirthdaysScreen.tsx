@@ -18,8 +18,8 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import type { Localizer } from '../../i18n/localizer';
 import { layout, spacing } from '../../theme';
 
-/** The search button appears when the list is longer than about one screen. */
-const MIN_SEARCHABLE_COUNT = 8;
+/** The search field appears when the list is longer than a screen. */
+const MIN_SEARCHABLE_COUNT = 12;
 
 function groupByMonth(
   { formatDate }: Localizer,
@@ -70,9 +70,8 @@ export function BirthdaysScreen(): ReactElement {
   const { t } = localizer;
   const today = useToday();
   const reminders = useAppState((state) => state.reminders);
-  // `null` while the search field is closed.
-  const [query, setQuery] = useState<string | null>(null);
-  const searchTerms = useMemo(() => parseSearchTerms(query ?? ''), [query]);
+  const [query, setQuery] = useState('');
+  const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
   const birthdays = useMemo(() => listUpcomingBirthdays(reminders.values(), today), [reminders, today]);
   const sections = useMemo(() => {
     const matches = new Set(
@@ -93,29 +92,19 @@ export function BirthdaysScreen(): ReactElement {
   const subtitle =
     next && t('birthdays.next', { name: next.reminder.title, when: describeCountdown(localizer, next.daysLeft) });
 
-  const actions =
-    query === null ? (
-      <>
-        {birthdays.length >= MIN_SEARCHABLE_COUNT && (
-          <IconButton icon="search-outline" label={t('common.search')} onPress={() => setQuery('')} />
-        )}
-        {birthdays.length > 0 && (
-          <IconButton
-            icon="calendar-outline"
-            label={t('birthdays.import.title')}
-            onPress={() => navigation.navigate('BirthdayImport')}
-          />
-        )}
-      </>
-    ) : (
-      <IconButton icon="close" label={t('common.close')} onPress={() => setQuery(null)} />
-    );
+  const importButton = birthdays.length > 0 && (
+    <IconButton
+      icon="calendar-outline"
+      label={t('birthdays.import.title')}
+      onPress={() => navigation.navigate('BirthdayImport')}
+    />
+  );
 
   return (
-    <TabScreen title={t('common.tabs.Birthdays')} subtitle={subtitle} actions={actions}>
-      {query !== null && (
+    <TabScreen title={t('common.tabs.Birthdays')} subtitle={subtitle} actions={importButton}>
+      {(birthdays.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
         <View style={styles.search}>
-          <SearchField autoFocus value={query} onChange={setQuery} placeholder={t('birthdays.searchPlaceholder')} />
+          <SearchField value={query} onChange={setQuery} placeholder={t('birthdays.searchPlaceholder')} />
         </View>
       )}
       <SectionCardList

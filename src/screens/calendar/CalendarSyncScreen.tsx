@@ -15,53 +15,55 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useSettings } from '../../hooks/useSettings';
 import { createStyles, spacing } from '../../theme';
 
-function SyncStatusBanner(): ReactElement | null {
+function SyncWarning(): ReactElement | null {
   const { t } = useLocalizer();
   const context = useAppContext();
+  const { syncStatus, calendars } = useAppState((state) => state.calendar);
+  if (syncStatus === 'failed') {
+    const action = { label: t('common.tryAgain'), onPress: () => retryCalendarSync(context) };
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        title={t('calendar.sync.failedTitle')}
+        message={t('calendar.sync.failed')}
+        action={action}
+      />
+    );
+  }
+  if (!calendars.some(({ isWritable }) => isWritable)) {
+    return (
+      <Banner
+        icon="calendar-outline"
+        title={t('calendar.sync.noCalendarsTitle')}
+        message={t('calendar.sync.noCalendars')}
+      />
+    );
+  }
+  if (syncStatus !== 'unavailable') return null;
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      title={t('calendar.sync.unavailableTitle')}
+      message={t('calendar.sync.unavailable')}
+    />
+  );
+}
+
+function SyncProgress(): ReactElement | null {
+  const { t } = useLocalizer();
   const { syncStatus, eventCount, calendars } = useAppState((state) => state.calendar);
   const calendarId = useAppState(({ settings }) => settings.calendarId);
-  switch (syncStatus) {
-    case 'off':
-      if (calendars.some(({ isWritable }) => isWritable)) return null;
-      return (
-        <Banner
-          icon="calendar-outline"
-          title={t('calendar.sync.noCalendarsTitle')}
-          message={t('calendar.sync.noCalendars')}
-        />
-      );
-    case 'syncing':
-      return <Banner tone="gray" icon="sync-outline" title={t('calendar.sync.syncing')} />;
-    case 'synced': {
-      const calendar = calendars.find(({ id }) => id === calendarId)?.title;
-      if (calendar === undefined) return null;
-      return (
-        <Banner
-          tone="brand"
-          icon="checkmark-circle-outline"
-          title={t('calendar.sync.synced')}
-          message={t('calendar.sync.eventCount', { count: eventCount, calendar })}
-        />
-      );
-    }
-    case 'unavailable':
-      return (
-        <Banner
-          icon="alert-circle-outline"
-          title={t('calendar.sync.unavailableTitle')}
-          message={t('calendar.sync.unavailable')}
-        />
-      );
-    case 'failed':
-      return (
-        <Banner
-          icon="alert-circle-outline"
-          title={t('calendar.sync.failedTitle')}
-          message={t('calendar.sync.failed')}
-          action={{ label: t('common.tryAgain'), onPress: () => retryCalendarSync(context) }}
-        />
-      );
-  }
+  const calendar = calendars.find(({ id }) => id === calendarId)?.title;
+  if (syncStatus === 'syncing') return <Banner tone="gray" icon="sync-outline" title={t('calendar.sync.syncing')} />;
+  if (syncStatus !== 'synced' || calendar === undefined) return null;
+  return (
+    <Banner
+      tone="brand"
+      icon="checkmark-circle-outline"
+      title={t('calendar.sync.synced')}
+      message={t('calendar.sync.eventCount', { count: eventCount, calendar })}
+    />
+  );
 }
 
 function TargetChoice(): ReactElement {
@@ -122,6 +124,7 @@ export function CalendarSyncScreen(): ReactElement {
 
   return (
     <StackScreen title={t('settings.calendarSync')} subtitle={t('calendar.sync.subtitle')}>
+      <SyncWarning />
       <Banner
         tone="blue"
         icon="eye-outline"
@@ -132,7 +135,7 @@ export function CalendarSyncScreen(): ReactElement {
         <TargetChoice />
       </Section>
       <View style={styles.status}>
-        <SyncStatusBanner />
+        <SyncProgress />
         <Text variant="caption" color="textSecondary">
           {t('calendar.sync.oneWay')}
         </Text>
