@@ -36,27 +36,6 @@ const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-/** Applies expo-notifications without the push entitlement that it adds, unless another plugin has asked for it. */
-const withLocalNotifications: ConfigPlugin = (config) => {
-  let isPushRequested = false;
-  const withPushRemoval: ConfigPlugin = (baseConfig) =>
-    withEntitlementsPlist(baseConfig, (modConfig) => {
-      if (!isPushRequested) delete modConfig.modResults['aps-environment'];
-      return modConfig;
-    });
-  const withPushDetection: ConfigPlugin = (baseConfig) =>
-    withEntitlementsPlist(baseConfig, (modConfig) => {
-      isPushRequested = 'aps-environment' in modConfig.modResults;
-      return modConfig;
-    });
-  // Mods run in the reverse order of their plugins.
-  return withPlugins(config, [
-    withPushRemoval,
-    ['expo-notifications', { icon: './assets/generated/notification-icon.png' }],
-    withPushDetection,
-  ]);
-};
-
 const withIosEntitlements: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (modConfig) => {
     const entitlements = modConfig.modResults;
@@ -65,6 +44,8 @@ const withIosEntitlements: ConfigPlugin = (config) =>
     if (process.env.RONDO_CRITICAL_ALERTS === '1') {
       entitlements['com.apple.developer.usernotifications.critical-alerts'] = true;
     }
+    // expo-notifications adds the push entitlement, which local notifications do not need.
+    delete entitlements['aps-environment'];
     return modConfig;
   });
 
@@ -82,11 +63,12 @@ const withAndroidComponents: ConfigPlugin = (config) =>
     return modConfig;
   });
 
+/** Mods run in the reverse order of their plugins, so `withIosEntitlements` sees what expo-notifications has set. */
 const withReminders: ConfigPlugin = (config) =>
   withPlugins(config, [
     withIosEntitlements,
     withAndroidComponents,
-    withLocalNotifications,
+    ['expo-notifications', { icon: './assets/generated/notification-icon.png' }],
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_PERMISSIONS],
     'expo-background-task',
   ]);
