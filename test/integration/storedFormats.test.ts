@@ -6,6 +6,7 @@ import { listBackups } from '../../src/commands/backups/backupFiles';
 import { importData } from '../../src/commands/backups/importData';
 import { recoverBackup } from '../../src/commands/backups/restoreBackup';
 import { takeSnapshot } from '../../src/commands/backups/snapshots';
+import { loadDeliveryLog } from '../../src/commands/notifications/deliveryLog';
 import { loadSettings } from '../../src/commands/settings';
 import { getSchemaVersion } from '../../src/db/migrate';
 import migrationScripts from '../../src/db/migrations/bundle.json';
@@ -79,4 +80,14 @@ test('a version 1 queued action is valid', () => {
   const action = JSON.parse(readTextFixture('action.json'));
 
   expect(queuedActionSchema.parse(action)).toMatchObject(action);
+});
+
+test('a version 1 notification log is read', async () => {
+  const { keyValueStore } = await createTestServices();
+  const entries = JSON.parse(readTextFixture('notificationLog.json'));
+  keyValueStore.items.set('notificationLog', JSON.stringify(entries));
+
+  const { delivered } = await loadDeliveryLog(keyValueStore, new Set(), entries[0].instant);
+
+  expect(delivered).toMatchObject(entries);
 });

@@ -34,13 +34,9 @@ export function ImportForm({ message, applyExport, onBusyChange }: ImportFormPro
   if (progress) return <TransferProgressView progress={progress} />;
   if (!file) {
     return (
-      <EmptyState
-        icon="download-outline"
-        title={t('backups.transfer.importTitle')}
-        message={message}
-        action={{ label: t('backups.transfer.chooseFile'), onPress: () => void chooseFile() }}
-      >
+      <EmptyState icon="download-outline" title={t('backups.transfer.importTitle')} message={message}>
         {fileError}
+        <Button label={t('backups.transfer.chooseFile')} onPress={() => void chooseFile()} />
       </EmptyState>
     );
   }
