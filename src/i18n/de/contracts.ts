@@ -31,7 +31,7 @@ export const contracts: typeof english = {
     title: 'Verpass keine Frist mehr',
     deadline: 'Erinnerung vor dem letzten Kündigungstag',
     document: 'Vertragsdaten aus PDF oder Foto, auf deinem Gerät gelesen',
-    mail: 'Fertige Kündigung per E-Mail',
+    mail: 'Ein fertiges Kündigungsschreiben',
     totals: 'Alle Kosten pro Jahr auf einen Blick',
     action: 'Rondo Plus ansehen',
   },

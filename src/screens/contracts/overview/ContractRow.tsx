@@ -16,11 +16,12 @@ function StatusLine({ entry: { reminder, status, group } }: { entry: ContractEnt
   const { t, formatDate } = useLocalizer();
   const today = useToday();
   if (status.phase !== 'running')
-    return t(`contracts.row.${status.phase}`, { date: formatDate(status.endDate, 'dayMonth', today) });
+    return t(`contracts.row.${status.phase}`, { date: formatDate(status.endDate, 'dayShortMonth', today) });
   if (reminder.state === 'paused') return t('contracts.row.paused');
 
   const { cancellationDay } = status.deadline;
-  if (group !== 'soon') return t('contracts.row.cancelBy', { date: formatDate(cancellationDay, 'dayMonth', today) });
+  if (group !== 'soon')
+    return t('contracts.row.cancelBy', { date: formatDate(cancellationDay, 'dayShortMonth', today) });
   const count = countDaysBetween(today, cancellationDay);
   return (
     <>
