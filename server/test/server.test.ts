@@ -110,6 +110,18 @@ test('the invitation page links to the app and may make no request', async () =>
   expect(response.headers.get('Content-Security-Policy')).toMatch(/^default-src 'none';/);
 });
 
+test('only a configured origin passes the browser preflight', async () => {
+  const corsOrigin = 'http://localhost:8081';
+  const servers = [await database.startInstance({ corsOrigin }), await database.startInstance()];
+
+  const responses = await Promise.all(servers.map(({ url }) => fetch(`${url}/lists`, { method: 'OPTIONS' })));
+
+  expect(responses.map(({ ok, headers }) => [ok, headers.get('Access-Control-Allow-Origin')])).toEqual([
+    [true, corsOrigin],
+    [false, null],
+  ]);
+});
+
 test('closing finishes a running request', async () => {
   const { server, api, owner } = await startWithList();
   const { client } = database.schema;

@@ -48,6 +48,7 @@ export const scenes: Scene[] = [
       await capture('invitation');
       await page.getByLabel(t('sharing.yourName')).fill('Anna');
       await tap(t('sharing.join.action'));
+      await page.getByText(t('sharing.join.joined')).waitFor();
       await capture('home');
       await page.evaluate(() => rondoDev.fakes.network.state.setState({ isOnline: false }));
       await tap('Mow the lawn', 'checkbox');
@@ -89,7 +90,7 @@ export const scenes: Scene[] = [
       await tap(t('sharing.cloud.title'));
       await capture('off');
       await tap(t('sharing.cloud.switchLabel'), 'switch');
-      await page.getByText(t('sharing.status.synced')).last().waitFor();
+      await page.getByText(t('sharing.status.synced'), { exact: true }).last().waitFor();
       await capture('synced');
       for (const condition of ['signedOut', 'keychainPending'] as const) {
         await page.evaluate((value) => rondoDev.fakes.cloudStore.state.setState({ condition: value }), condition);
