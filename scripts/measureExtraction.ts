@@ -1,13 +1,11 @@
 // Usage: npx tsx scripts/measureExtraction.ts
 import { DEVELOPMENT_DOCUMENTS } from '../test/contractDocuments/developmentDocuments';
-import { FIRST_HELD_OUT_DOCUMENTS } from '../test/contractDocuments/firstHeldOutDocuments';
+import { HELD_OUT_DOCUMENTS } from '../test/contractDocuments/heldOutDocuments';
 import { scoreDocuments } from '../test/contractDocuments/labelledDocument';
-import { SECOND_HELD_OUT_DOCUMENTS } from '../test/contractDocuments/secondHeldOutDocuments';
 
 const DOCUMENT_SETS = {
   development: DEVELOPMENT_DOCUMENTS,
-  firstHeldOut: FIRST_HELD_OUT_DOCUMENTS,
-  secondHeldOut: SECOND_HELD_OUT_DOCUMENTS,
+  heldOut: HELD_OUT_DOCUMENTS,
 };
 
 for (const [name, documents] of Object.entries(DOCUMENT_SETS)) {

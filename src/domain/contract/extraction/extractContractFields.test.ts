@@ -4,9 +4,8 @@ import { applyExtractedFields } from './applyExtractedFields';
 import { extractContractFields, type ExtractedField } from './extractContractFields';
 import { buildContractDraft } from '../../../../test/contractBuilders';
 import { DEVELOPMENT_DOCUMENTS } from '../../../../test/contractDocuments/developmentDocuments';
-import { FIRST_HELD_OUT_DOCUMENTS } from '../../../../test/contractDocuments/firstHeldOutDocuments';
+import { HELD_OUT_DOCUMENTS } from '../../../../test/contractDocuments/heldOutDocuments';
 import { scoreDocuments } from '../../../../test/contractDocuments/labelledDocument';
-import { SECOND_HELD_OUT_DOCUMENTS } from '../../../../test/contractDocuments/secondHeldOutDocuments';
 
 const days = (noticeDays: number) => ({ noticeDays, noticeMonths: 0 });
 const months = (noticeMonths: number) => ({ noticeDays: 0, noticeMonths });
@@ -170,8 +169,7 @@ test('a cost that was read without a period clears the preselected period', () =
 
 describe.each([
   ['development', DEVELOPMENT_DOCUMENTS],
-  ['first held-out', FIRST_HELD_OUT_DOCUMENTS],
-  ['second held-out', SECOND_HELD_OUT_DOCUMENTS],
+  ['held-out', HELD_OUT_DOCUMENTS],
 ])('the %s documents', (_name, documents) => {
   const scores = scoreDocuments(documents).filter(({ outcome }) => outcome !== 'absent');
 

@@ -1,7 +1,6 @@
 import type { LabelledDocument } from './labelledDocument';
 
-/** Written after the fixes for the first set. docs/contracts.md has the figures of the first run. */
-export const SECOND_HELD_OUT_DOCUMENTS: LabelledDocument[] = [
+export const CLAUSE_DOCUMENTS: LabelledDocument[] = [
   {
     name: 'German DSL order confirmation',
     text: `Hansanetz Kommunikation GmbH | Speicherweg 4 | 28195 Bremen

@@ -1,7 +1,6 @@
 import type { LabelledDocument } from './labelledDocument';
 
-/** Written after the first version of the extractor, whose faults on these documents were then fixed. */
-export const FIRST_HELD_OUT_DOCUMENTS: LabelledDocument[] = [
+export const MIXED_DOCUMENTS: LabelledDocument[] = [
   {
     name: 'German mobile welcome letter',
     text: `Telvia Deutschland GmbH, Postfach 10 20, 40210 Düsseldorf
