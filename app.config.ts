@@ -9,6 +9,18 @@ import { APP_GROUP, APP_IDENTIFIER } from './plugins/identifiers';
 
 const usageTexts = english.ios;
 
+/** Apple's reason codes for the APIs that the app binary calls. The widget extension has its own manifest. */
+const ACCESSED_API_REASONS = {
+  // The notification labels, which only the app reads.
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+  // SQLCipher reads the metadata of the database file, and the document picker that of a picked file.
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1', '3B52.1'],
+  // SQLCipher queries the volume that it writes to.
+  NSPrivacyAccessedAPICategoryDiskSpace: ['E174.1'],
+  // React Native measures time intervals.
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+};
+
 const config: ExpoConfig = {
   name: 'Rondo',
   slug: 'rondo',
@@ -23,6 +35,15 @@ const config: ExpoConfig = {
     supportsTablet: true,
     entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
     infoPlist: { ...usageTexts, CFBundleAllowMixedLocalizations: true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: category,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: APP_IDENTIFIER,
