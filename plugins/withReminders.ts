@@ -2,6 +2,7 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withEntitlementsPlist,
+  withInfoPlist,
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
@@ -49,6 +50,14 @@ const withIosEntitlements: ConfigPlugin = (config) =>
     return modConfig;
   });
 
+/** expo-task-manager adds the `fetch` mode, but the periodic task uses only `processing`. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    const modes = modConfig.modResults.UIBackgroundModes;
+    if (Array.isArray(modes)) modConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
+
 const withAndroidComponents: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
@@ -67,6 +76,7 @@ const withAndroidComponents: ConfigPlugin = (config) =>
 const withReminders: ConfigPlugin = (config) =>
   withPlugins(config, [
     withIosEntitlements,
+    withoutBackgroundFetch,
     withAndroidComponents,
     ['expo-notifications', { icon: './assets/generated/notification-icon.png' }],
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_PERMISSIONS],

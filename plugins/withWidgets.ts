@@ -3,24 +3,15 @@ import path from 'node:path';
 
 import {
   AndroidConfig,
-  IOSConfig,
   withAndroidManifest,
   withDangerousMod,
-  withEntitlementsPlist,
   withPlugins,
-  withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
 import { APP_IDENTIFIER } from './identifiers';
-
-/** Compiled into the iOS app itself, because the system reads App Shortcuts from the app target only. */
-const APP_SOURCE_DIRECTORY = 'targets/app';
-const APP_SOURCE_FILES = ['AppTickFollowUp.swift', 'AssistantIntents.swift'];
-const APP_RESOURCE_FILES = ['en', 'de'].flatMap((language) => [
-  `${language}.lproj/AppShortcuts.strings`,
-  `${language}.lproj/Localizable.strings`,
-]);
+import { withAppIntents } from './widgets/withAppIntents';
+import { withWidgetExtension } from './widgets/withWidgetExtension';
 
 const SHORTCUTS_META_DATA = 'android.app.shortcuts';
 const SHORTCUT_TARGET = `android:action="android.intent.action.VIEW"
@@ -56,33 +47,6 @@ const SHORTCUTS_XML = `<?xml version="1.0" encoding="utf-8"?>
 </shortcuts>
 `;
 
-const withAppIntents: ConfigPlugin = (config) =>
-  withXcodeProject(config, (modConfig) => {
-    const { projectRoot, platformProjectRoot } = modConfig.modRequest;
-    const { addBuildSourceFileToGroup, addResourceFileToGroup, ensureGroupRecursively } = IOSConfig.XcodeUtils;
-    const intentsDirectory = `${IOSConfig.XcodeUtils.getProjectName(projectRoot)}/Intents`;
-    fs.cpSync(path.join(projectRoot, APP_SOURCE_DIRECTORY), path.join(platformProjectRoot, intentsDirectory), {
-      recursive: true,
-    });
-
-    for (const file of [...APP_SOURCE_FILES, ...APP_RESOURCE_FILES]) {
-      const filepath = `${intentsDirectory}/${file}`;
-      // eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- The xcode package has no type declarations.
-      const options = { filepath, groupName: path.dirname(filepath), project: modConfig.modResults };
-      ensureGroupRecursively(options.project, options.groupName);
-      if (APP_SOURCE_FILES.includes(file)) addBuildSourceFileToGroup(options);
-      else addResourceFileToGroup({ ...options, isBuildFile: true });
-    }
-    return modConfig;
-  });
-
-/** Siri routes a spoken phrase only to an app with this entitlement. */
-const withSiriEntitlement: ConfigPlugin = (config) =>
-  withEntitlementsPlist(config, (modConfig) => {
-    modConfig.modResults['com.apple.developer.siri'] = true;
-    return modConfig;
-  });
-
 const withShortcutsResource: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
@@ -107,12 +71,6 @@ const withShortcutsMetaData: ConfigPlugin = (config) =>
 
 /** The Android widgets need no plugin: Gradle merges the manifest of modules/rondo-widgets. */
 const withWidgets: ConfigPlugin = (config) =>
-  withPlugins(config, [
-    withAppIntents,
-    withSiriEntitlement,
-    withShortcutsResource,
-    withShortcutsMetaData,
-    '@bacons/apple-targets',
-  ]);
+  withPlugins(config, [withAppIntents, withShortcutsResource, withShortcutsMetaData, withWidgetExtension]);
 
 export default withWidgets;

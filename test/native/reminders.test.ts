@@ -35,9 +35,9 @@ describe('iOS', () => {
     expect(readInfoPlist().NSAlarmKitUsageDescription).toContain('silent mode');
   });
 
-  test('may run the background task', () => {
+  test('may run the background task and has no other background mode', () => {
     expect(readInfoPlist()).toMatchObject({
-      UIBackgroundModes: expect.arrayContaining(['processing']),
+      UIBackgroundModes: ['processing'],
       BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
     });
   });

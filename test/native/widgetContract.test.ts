@@ -95,7 +95,7 @@ describe.each(SAMPLES)('%s', (typeName, sample) => {
 test.each([
   [`${SWIFT}/_shared/WidgetSnapshot.swift`, `supportedVersion = ${SNAPSHOT_VERSION}\n`],
   [`${KOTLIN}/WidgetSnapshot.kt`, `SUPPORTED_VERSION = ${SNAPSHOT_VERSION}\n`],
-  [`${SWIFT}/_shared/SnapshotFile.swift`, `appGroup = "${APP_GROUP}"`],
+  ['modules/rondo-widgets/ios/SnapshotFile.swift', `appGroup = "${APP_GROUP}"`],
 ])('%s declares %s', (file, declaration) => {
   expect(readSource(file)).toContain(declaration);
 });

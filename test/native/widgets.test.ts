@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { AndroidConfig } from 'expo/config-plugins';
 
 import {
@@ -9,6 +11,7 @@ import {
   readInfoPlist,
   readPbxproj,
   readPlist,
+  readXcodeProject,
 } from './prebuild';
 import { APP_GROUP, APP_IDENTIFIER } from '../../plugins/identifiers';
 
@@ -39,6 +42,27 @@ describe('iOS', () => {
     '%s.swift is shared with the app target',
     (name) => {
       expect(readPbxproj()).toContain(`_shared/${name}.swift`);
+    },
+  );
+
+  test.each(['modules/rondo-reminders/ios/ActionQueue.swift', 'modules/rondo-widgets/ios/SnapshotFile.swift'])(
+    'the extension compiles a copy of %s',
+    (sourcePath) => {
+      const copy = readGeneratedFile(`targets/widget/_shared/${path.basename(sourcePath)}`);
+
+      expect(copy).toContain(readGeneratedFile(sourcePath));
+    },
+  );
+
+  test.each(['AppShortcuts.strings', 'Localizable.strings'])(
+    '%s is one resource with a variant per language',
+    (name) => {
+      const project = readXcodeProject();
+      const variantGroup = project.getPBXVariantGroupByKey(project.findPBXVariantGroupKey({ name }));
+      const resources = project.pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid).files;
+
+      expect(variantGroup.children.map(({ comment }) => comment)).toEqual(['en', 'de']);
+      expect(resources.filter(({ comment }) => comment.startsWith(name))).toHaveLength(1);
     },
   );
 
