@@ -27,6 +27,7 @@ export interface FakeNotifierState {
   supportedUrgentMode: UrgentMode;
   urgentPermission: NotificationPermission;
   hasExactAlarmPermission: boolean | null;
+  isExemptFromHibernation: boolean | null;
   /** Holds due notifications back, as Android does with inexact alarms. */
   isDeliveryDelayed: boolean;
   isSchedulingRefused: boolean;
@@ -54,6 +55,7 @@ const INITIAL_STATE: FakeNotifierState = {
   supportedUrgentMode: 'alarm',
   urgentPermission: 'granted',
   hasExactAlarmPermission: null,
+  isExemptFromHibernation: null,
   isDeliveryDelayed: false,
   isSchedulingRefused: false,
   labels: null,
@@ -108,12 +110,14 @@ export function createFakeNotifier(clock: Clock, actionQueue: ActionQueue): Fake
     state,
     setLabels: async (labels) => state.setState({ labels }),
     async getStatus() {
-      const { permission, supportedUrgentMode, urgentPermission, hasExactAlarmPermission } = state.getState();
+      const { permission, supportedUrgentMode, urgentPermission, hasExactAlarmPermission, isExemptFromHibernation } =
+        state.getState();
       return {
         permission,
         urgentMode: urgentPermission === 'granted' ? supportedUrgentMode : 'timeSensitive',
         urgentPermission: supportedUrgentMode === 'timeSensitive' ? null : urgentPermission,
         hasExactAlarmPermission,
+        isExemptFromHibernation,
       };
     },
     requestPermission: async () => answerPrompt('permission'),

@@ -17,15 +17,25 @@ export const scenes: Scene[] = [
       await openSettings();
       await tap(t('settings.notifications'));
       await capture('working');
-      await changeSystem(page, { supportedUrgentMode: 'alarmChannel', hasExactAlarmPermission: false });
+      await changeSystem(page, {
+        supportedUrgentMode: 'alarmChannel',
+        hasExactAlarmPermission: false,
+        isExemptFromHibernation: false,
+      });
       await capture('inexact');
       const pending = await page.evaluate(() => rondoDev.fakes.notifier.state.getState().pending.slice(1));
-      await changeSystem(page, { pending, isSchedulingRefused: true, hasExactAlarmPermission: true });
+      await changeSystem(page, {
+        pending,
+        isSchedulingRefused: true,
+        hasExactAlarmPermission: true,
+        isExemptFromHibernation: true,
+      });
       await capture('incomplete');
       await changeSystem(page, {
         permission: 'denied',
         urgentPermission: 'undetermined',
         hasExactAlarmPermission: null,
+        isExemptFromHibernation: null,
       });
       await capture('off');
       await changeSystem(page, { permission: 'granted', isSchedulingRefused: false });

@@ -73,6 +73,10 @@ export const notifications: typeof english = {
     exact: 'Genaue Uhrzeit',
     exactOn: 'Erinnerungen kommen auf die Minute.',
     exactOff: 'Erlaube „Wecker und Erinnerungen“, sonst kommen sie bis zu eine Stunde später.',
+    hibernation: 'Aktiv bleiben',
+    hibernationExempt: 'Erinnerungen kommen auch, wenn du Rondo monatelang nicht öffnest.',
+    hibernationPossible:
+      'Schalte „App-Aktivität bei Nichtnutzung stoppen“ aus, sonst bleiben Erinnerungen nach einigen Monaten ohne Nutzung aus.',
     urgent: 'Auch lautlos klingeln',
   },
   urgentModes: {

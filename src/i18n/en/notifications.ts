@@ -70,6 +70,9 @@ export const notifications = {
     exact: 'Exact times',
     exactOn: 'Reminders arrive to the minute.',
     exactOff: 'Allow “Alarms & reminders”, or they can be an hour late.',
+    hibernation: 'Stay active',
+    hibernationExempt: 'Reminders arrive even if you don’t open Rondo for months.',
+    hibernationPossible: 'Turn off “Pause app activity if unused”, or reminders stop after a few months without use.',
     urgent: 'Ring in silent mode',
   },
   urgentModes: {

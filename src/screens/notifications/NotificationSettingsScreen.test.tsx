@@ -55,6 +55,15 @@ test('warns of late reminders until exact alarms are allowed', async () => {
   expect(screen.getByRole('heading', { name: 'Your reminders will arrive' })).toBeOnTheScreen();
 });
 
+test('opens the system settings while Android may hibernate the app', async () => {
+  const { services } = await openNotificationSettings({ isExemptFromHibernation: false });
+  const openSystemSettings = jest.spyOn(services.links, 'openSystemSettings');
+
+  await pressButton('Stay active: Open Settings');
+
+  expect(openSystemSettings).toHaveBeenCalled();
+});
+
 test('notes that urgent reminders are only time-sensitive and opens the system settings', async () => {
   const { services } = await openNotificationSettings({ urgentPermission: 'denied' });
   const openSystemSettings = jest.spyOn(services.links, 'openSystemSettings');

@@ -46,7 +46,7 @@ function PermissionRow({ isGranted, action, ...rowProps }: PermissionRowProps): 
 export function PermissionSection({ status }: { status: NotifierStatus }): ReactElement {
   const { t } = useLocalizer();
   const actions = usePermissionActions();
-  const { permission, urgentMode, hasExactAlarmPermission } = status;
+  const { permission, urgentMode, hasExactAlarmPermission, isExemptFromHibernation } = status;
   return (
     <Section title={t('notifications.permissions.title')}>
       <PermissionRow
@@ -63,6 +63,15 @@ export function PermissionSection({ status }: { status: NotifierStatus }): React
           hint={t(`notifications.permissions.${hasExactAlarmPermission ? 'exactOn' : 'exactOff'}`)}
           isGranted={hasExactAlarmPermission}
           action={actions.exactAlarms}
+        />
+      )}
+      {isExemptFromHibernation !== null && (
+        <PermissionRow
+          icon="infinite-outline"
+          label={t('notifications.permissions.hibernation')}
+          hint={t(`notifications.permissions.${isExemptFromHibernation ? 'hibernationExempt' : 'hibernationPossible'}`)}
+          isGranted={isExemptFromHibernation}
+          action={actions.hibernation}
         />
       )}
       <PermissionRow

@@ -11,7 +11,10 @@ export interface PermissionAction {
 }
 
 /** An action is `undefined` when its permission is granted or does not exist on the device. */
-type PermissionActions = Record<'notifications' | 'urgent' | 'exactAlarms', PermissionAction | undefined>;
+type PermissionActions = Record<
+  'notifications' | 'urgent' | 'exactAlarms' | 'hibernation',
+  PermissionAction | undefined
+>;
 
 type Command = (context: AppContext) => Promise<void>;
 
@@ -43,6 +46,10 @@ export function usePermissionActions(): PermissionActions {
     exactAlarms:
       status?.hasExactAlarmPermission === false
         ? createAction(t('common.openSettings'), openExactAlarmSettings)
+        : undefined,
+    hibernation:
+      status?.isExemptFromHibernation === false
+        ? createAction(t('common.openSettings'), openSystemSettings)
         : undefined,
   };
 }

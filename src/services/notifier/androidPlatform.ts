@@ -31,6 +31,7 @@ export function createAndroidPlatform(): NotifierPlatform {
         urgentMode: urgentPermission === 'granted' ? 'alarmChannel' : 'timeSensitive',
         urgentPermission,
         hasExactAlarmPermission: await nativeModule.canScheduleExactAlarms(),
+        isExemptFromHibernation: await nativeModule.isExemptFromHibernation(),
       };
     },
     async requestPermission() {

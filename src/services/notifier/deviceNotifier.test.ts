@@ -14,6 +14,7 @@ const mockNativeModule = {
   isChannelEnabled: jest.fn(),
   restoreAlarms: jest.fn(),
   canScheduleExactAlarms: jest.fn(),
+  isExemptFromHibernation: jest.fn(),
 };
 
 jest.mock('expo', () => ({ requireNativeModule: () => mockNativeModule }));

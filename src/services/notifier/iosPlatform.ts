@@ -12,7 +12,11 @@ export function createIosPlatform(): NotifierPlatform {
       const permissions = await getPermissionsAsync();
       const alarmPermission = await nativeModule.getAlarmPermission();
       const criticalPermission = getSwitchPermission(permissions.ios?.allowsCriticalAlerts);
-      const status = { permission: getPermission(permissions), hasExactAlarmPermission: null };
+      const status = {
+        permission: getPermission(permissions),
+        hasExactAlarmPermission: null,
+        isExemptFromHibernation: null,
+      };
       if (alarmPermission === 'granted') return { ...status, urgentMode: 'alarm', urgentPermission: 'granted' };
       if (criticalPermission === 'granted') return { ...status, urgentMode: 'critical', urgentPermission: 'granted' };
       return { ...status, urgentMode: 'timeSensitive', urgentPermission: alarmPermission ?? criticalPermission };

@@ -19,6 +19,8 @@ export interface NotifierStatus {
   urgentPermission: NotificationPermission | null;
   /** Without it Android can deliver late; `null` on a device that needs no such permission. */
   hasExactAlarmPermission: boolean | null;
+  /** Otherwise Android drops the alarms after some months without use; `null` on a device that never does. */
+  isExemptFromHibernation: boolean | null;
 }
 
 /** One moment in both forms: iOS schedules the wall-clock time and Android the instant. */

@@ -38,6 +38,8 @@ export interface AndroidRemindersModule extends RemindersModule {
   restoreAlarms: () => Promise<void>;
   /** Resolves to `null` before Android 12. */
   canScheduleExactAlarms: () => Promise<boolean | null>;
+  /** Resolves to `null` before Android 12. */
+  isExemptFromHibernation: () => Promise<boolean | null>;
   openExactAlarmSettings: () => Promise<void>;
 }
 
