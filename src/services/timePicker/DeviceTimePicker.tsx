@@ -7,11 +7,11 @@ import { createTime, getMinuteOfDay } from '../../domain/localDate';
 
 export function DeviceTimePicker(props: TimePickerProps): ReactElement {
   const { value, onChange, onClose, uses24HourClock, colorScheme, textColor, accentColor } = props;
-  // The picker takes a Date. No time zone has a DST transition on this day, so every time exists.
-  const date = useMemo(() => new Date(2001, 0, 3, 0, getMinuteOfDay(value)), [value]);
+  // Both sides use GMT, because after travel Hermes keeps the old time zone while the native picker has the new one.
+  const date = useMemo(() => new Date(Date.UTC(2001, 0, 3, 0, getMinuteOfDay(value))), [value]);
 
   function handleValueChange(_event: unknown, picked: Date): void {
-    onChange(createTime(picked.getHours() * 60 + picked.getMinutes()));
+    onChange(createTime(picked.getUTCHours() * 60 + picked.getUTCMinutes()));
     if (Platform.OS === 'android') onClose();
   }
 
@@ -20,6 +20,7 @@ export function DeviceTimePicker(props: TimePickerProps): ReactElement {
       mode="time"
       display={Platform.OS === 'ios' ? 'spinner' : 'default'}
       value={date}
+      timeZoneName="GMT"
       onValueChange={handleValueChange}
       onDismiss={onClose}
       is24Hour={uses24HourClock}
