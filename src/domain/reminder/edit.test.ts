@@ -22,6 +22,18 @@ test('a rename keeps a moved occurrence', () => {
   expect(editReminder(moved, { title: 'Rent' })).toMatchObject({ nextDue: '2027-02-26', movedFrom: '2027-02-28' });
 });
 
+test('a rename keeps a date that was moved out of the season', () => {
+  const moved = buildReminder({ schedule: { activeMonths: [1, 6] }, nextDue: '2027-02-02' });
+
+  expect(editReminder(moved, { title: 'Lawn' }).nextDue).toBe('2027-02-02');
+});
+
+test.each([{ interval: 2 }, { anchorMode: 'completion' }])('editing only %j keeps a moved occurrence', (schedule) => {
+  const moved = { ...monthEndRent, nextDue: '2027-02-26', movedFrom: '2027-02-28' };
+
+  expect(editReminder(moved, { schedule }).nextDue).toBe('2027-02-26');
+});
+
 test('an end date keeps the anchor date', () => {
   expect(editReminder(monthEndRent, { schedule: { endDate: '2028-01-01' } }).schedule.anchorDate).toBe('2027-01-31');
 });
