@@ -60,3 +60,7 @@ test('the due count leaves out snoozed and future reminders', () => {
 
   expect(countDueReminders(reminders, TODAY)).toBe(1);
 });
+
+test('the due count leaves out a snoozed birthday that has passed and is no longer listed', () => {
+  expect(countDueReminders([{ ...buildBirthday('1990-01-10'), snoozedUntil: TODAY }], TODAY)).toBe(0);
+});

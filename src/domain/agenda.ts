@@ -74,8 +74,9 @@ export function countDueReminders(reminders: Iterable<Reminder>, today: LocalDat
   let dueCount = 0;
   for (const reminder of reminders) {
     if (reminder.state !== 'active' || (reminder.nextDue > today && !reminder.snoozedUntil)) continue;
-    const listedDate = getActiveSnooze(reminder, today) ?? getDueDate(reminder, today);
-    if (listedDate && listedDate <= today) dueCount += 1;
+    const dueDate = getDueDate(reminder, today);
+    const isDue = dueDate !== null && (getActiveSnooze(reminder, today) ?? dueDate) <= today;
+    if (isDue && isNear(reminder, dueDate, today)) dueCount += 1;
   }
   return dueCount;
 }
