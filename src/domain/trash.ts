@@ -1,5 +1,5 @@
 import { getLaterDate, MILLISECONDS_PER_DAY, type Instant, type LocalDate } from './localDate';
-import type { Completion, Reminder } from './reminder';
+import { isFinalEntry, type Completion, type Reminder } from './reminder';
 import { computeNextDue, computeResumedDue } from './schedule';
 
 export const TRASH_RETENTION_DAYS = 30;
@@ -19,8 +19,7 @@ export function isPurgeDue(reminder: Reminder, now: Instant): boolean {
  */
 export function applyRestore(reminder: Reminder, history: readonly Completion[], today: LocalDate): Reminder {
   const restored: Reminder = { ...reminder, state: 'active', trashedAt: null };
-  // The completion that finishes a schedule leaves `nextDue` on the occurrence that it settled.
-  const finalEntry = history.find(({ dueOn }) => dueOn === reminder.nextDue);
+  const finalEntry = history.find((entry) => isFinalEntry(reminder, entry));
   if (reminder.kind !== 'task' || (reminder.state === 'trashed' && !finalEntry)) return restored;
 
   const { endDate, ...schedule } = reminder.schedule;

@@ -3,6 +3,7 @@ import { createPerson, editPerson } from './savePerson';
 import { startTestApp, type TestApp } from '../../../test/testApp';
 import { EMPTY_PERSON_DRAFT, type PersonDraft } from '../../domain/birthday/personDraft';
 import { getDueDate } from '../../domain/reminder';
+import { pauseReminder, resumeReminder } from '../reminders/changeReminder';
 import { completeReminder, recordGift } from '../reminders/completeReminder';
 
 const MARA: PersonDraft = {
@@ -35,6 +36,36 @@ describe('a person', () => {
     expect((await app.listPendingTimes())[0]).toBe('2027-05-05 09:00');
   });
 
+  test('keeps the birthday notification after Done while the gift is due', async () => {
+    const reminderId = await addPerson();
+    app.services.clock.setLocalTime('2027-04-29');
+
+    await completeReminder(app.context, reminderId);
+
+    expect(app.getReminder(reminderId).person.giftDoneFor).toBe('2027-05-05');
+    expect((await app.listPendingTimes())[0]).toBe('2027-05-05 09:00');
+  });
+
+  test('keeps the notifications of next year after a second Done on the day', async () => {
+    const reminderId = await addPerson();
+    app.services.clock.setLocalTime('2027-05-05');
+    await completeReminder(app.context, reminderId);
+
+    await completeReminder(app.context, reminderId);
+
+    expect((await app.listPendingTimes()).slice(0, 2)).toEqual(['2028-04-28 09:00', '2028-05-05 09:00']);
+  });
+
+  test('is announced again after a pause that spanned a birthday', async () => {
+    const reminderId = await addPerson();
+    await pauseReminder(app.context, reminderId);
+    app.services.clock.setLocalTime('2027-06-01');
+
+    await resumeReminder(app.context, reminderId);
+
+    expect((await app.listPendingTimes()).slice(0, 2)).toEqual(['2028-04-28 09:00', '2028-05-05 09:00']);
+  });
+
   test('advances to the next year without Done', async () => {
     expect(getDueDate(app.getReminder(await addPerson()), '2027-05-06')).toBe('2028-05-05');
   });
@@ -56,6 +87,7 @@ describe('a person', () => {
 
   test('stays done after only the birth year is edited', async () => {
     const reminderId = await addPerson();
+    app.services.clock.setLocalTime('2027-05-05');
     await completeReminder(app.context, reminderId);
     const draft = { ...MARA, birthDateInput: { day: '5', month: '5', year: '1991' } };
 

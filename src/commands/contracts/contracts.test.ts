@@ -10,6 +10,7 @@ import { getContractDraft, type ContractDraft } from '../../domain/contract/cont
 import { getDueDate } from '../../domain/reminder';
 import { trashReminder } from '../reminders/changeReminder';
 import { completeReminder } from '../reminders/completeReminder';
+import { deleteHistoryEntry, loadHistory } from '../reminders/history';
 
 const PLUS_REQUIRED = { code: 'plusRequired' };
 
@@ -117,6 +118,26 @@ describe('reminders', () => {
     await completeReminder(app.context, id);
 
     expect((await app.listPendingTimes())[0]).toBe('2028-09-16 09:00');
+  });
+
+  test('a second Done acknowledges no further deadline before the first has passed', async () => {
+    const { app, id } = await startWithContract();
+    await completeReminder(app.context, id);
+
+    await completeReminder(app.context, id);
+
+    expect(getDeadline(app, id)).toBe('2028-09-30');
+  });
+
+  test('deleting the entry that acknowledged a deadline reopens it, despite a later entry', async () => {
+    const { app, id } = await startWithContract();
+    await completeReminder(app.context, id);
+    await completeReminder(app.context, id);
+    const [, acknowledgement] = await loadHistory(app.context, id);
+
+    await deleteHistoryEntry(app.context, acknowledgement);
+
+    expect(getDeadline(app, id)).toBe('2027-09-30');
   });
 
   test('Done on the only deadline does not archive the contract', async () => {

@@ -1,6 +1,6 @@
 import { startTestApp, type TestApp } from '../../../test/testApp';
 import { undoChanges } from '../undoChanges';
-import { moveReminder, snoozeReminder } from './changeReminder';
+import { moveReminder, pauseReminder, snoozeReminder, trashReminder } from './changeReminder';
 import { completeReminder, skipReminder } from './completeReminder';
 import { loadHistory } from './history';
 
@@ -43,6 +43,15 @@ describe('Done', () => {
     expect(await loadHistory(app.context, id)).toHaveLength(2);
   });
 
+  test('with a date before a skip counts as last done and settles no further occurrence', async () => {
+    const id = await app.addReminder({ schedule: { anchorMode: 'fixed' } });
+    await skipReminder(app.context, id);
+
+    await completeReminder(app.context, id, '2027-01-09');
+
+    expect(app.getReminder(id)).toMatchObject({ nextDue: '2027-02-11', lastDoneOn: '2027-01-09' });
+  });
+
   test.each([{ scheduleType: 'once' }, { endDate: '2027-01-31' }])('archives a reminder with %j', async (schedule) => {
     const id = await app.addReminder({ schedule });
 
@@ -79,7 +88,46 @@ test('Skip advances the date and never counts as last done', async () => {
   expect(await loadHistory(app.context, id)).toMatchObject([{ kind: 'skipped' }]);
 });
 
+test.each([skipReminder, pauseReminder])('%p clears the snooze', async (command) => {
+  const id = await app.addReminder();
+  await snoozeReminder(app.context, id);
+
+  await command(app.context, id);
+
+  expect(app.getReminder(id).snoozedUntil).toBeNull();
+});
+
 describe('Undo', () => {
+  test('of a Done keeps the result of a later Done', async () => {
+    const id = await app.addReminder();
+    const { changes } = await completeReminder(app.context, id);
+    await completeReminder(app.context, id);
+
+    await undoChanges(app.context, changes);
+
+    expect(app.getReminder(id)).toMatchObject({ nextDue: '2027-02-11', lastDoneOn: '2027-01-11' });
+  });
+
+  test('of a move does not reopen an occurrence that was done since', async () => {
+    const id = await app.addReminder({ schedule: { anchorMode: 'fixed' } });
+    const { changes } = await moveReminder(app.context, id, '2027-01-13');
+    await completeReminder(app.context, id);
+
+    await undoChanges(app.context, changes);
+
+    expect(app.getReminder(id).nextDue).toBe('2027-02-11');
+  });
+
+  test('of a pause leaves a reminder that was deleted since in the trash', async () => {
+    const id = await app.addReminder();
+    const { changes } = await pauseReminder(app.context, id);
+    await trashReminder(app.context, id);
+
+    await undoChanges(app.context, changes);
+
+    expect(app.getReminder(id).state).toBe('trashed');
+  });
+
   test('restores a snoozed one-off exactly', async () => {
     const id = await app.addReminder({ schedule: { scheduleType: 'once' } });
     await snoozeReminder(app.context, id);

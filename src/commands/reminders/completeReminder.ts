@@ -1,6 +1,14 @@
+import { recordRepositories } from '../../db/repositories';
 import { AppError } from '../../domain/appError';
 import type { Instant, LocalDate } from '../../domain/localDate';
-import { applyCompletion, getDueDate, type CompletionKind, type Reminder } from '../../domain/reminder';
+import {
+  applyCompletion,
+  getDueDate,
+  isSettledInAdvance,
+  needsGift,
+  type CompletionKind,
+  type Reminder,
+} from '../../domain/reminder';
 import type { AppContext } from '../appContext';
 import { runTransaction, type Commit, type Transaction } from '../transaction';
 import { getActiveReminder } from './getReminder';
@@ -8,7 +16,7 @@ import { getActiveReminder } from './getReminder';
 interface CompletionInput {
   kind: CompletionKind;
   doneOn: LocalDate;
-  /** The occurrence to settle. */
+  /** The occurrence to settle; `null` changes the history only. */
   dueOn: LocalDate | null;
   /** The local date and the instant at which the user acted. */
   today: LocalDate;
@@ -19,17 +27,21 @@ export function rejectFutureDate(doneOn: LocalDate, today: LocalDate): void {
   if (doneOn > today) throw new AppError('futureDate', `doneOn ${doneOn} is after today ${today}`);
 }
 
-/** Adds one history entry and advances `reminder`. A date before the latest completion changes the history only. */
+/** Done before a birthday records the gift while one is needed, so that the birthday itself still notifies. */
+function resolveKind(reminder: Reminder, { kind, dueOn, today }: CompletionInput): CompletionKind {
+  return kind === 'done' && dueOn !== null && dueOn > today && needsGift(reminder, dueOn) ? 'gift' : kind;
+}
+
+/** Adds one history entry and advances `reminder`. */
 export function recordCompletion(transaction: Transaction, reminder: Reminder, input: CompletionInput): Reminder {
-  const { kind, doneOn, today, actedAt } = input;
+  const { doneOn, dueOn, today, actedAt } = input;
   rejectFutureDate(doneOn, today);
-  const isHistoryOnly = doneOn < today && reminder.lastDoneOn !== null && doneOn < reminder.lastDoneOn;
   const completion = {
     id: transaction.createId(),
     reminderId: reminder.id,
-    kind,
+    kind: resolveKind(reminder, input),
     doneOn,
-    dueOn: isHistoryOnly ? null : input.dueOn,
+    dueOn,
     recordedAt: Math.max(actedAt, reminder.lastRecordedAt + 1),
     actorName: transaction.state.lists.get(reminder.listId)?.memberName ?? null,
   };
@@ -40,17 +52,31 @@ export function recordCompletion(transaction: Transaction, reminder: Reminder, i
   return completed;
 }
 
+/** A past date settles nothing when a later Done or Skip exists. */
+async function precedesHistory(
+  { session, today }: Transaction,
+  reminderId: string,
+  doneOn: LocalDate,
+): Promise<boolean> {
+  if (doneOn >= today) return false;
+  const history = await recordRepositories.completions.listBy(session, 'reminderId', [reminderId]);
+  return history.some((entry) => entry.kind !== 'gift' && entry.doneOn > doneOn);
+}
+
 function recordInApp(
   context: AppContext,
   reminderId: string,
   kind: CompletionKind,
-  doneOn?: LocalDate,
+  pickedDate?: LocalDate,
 ): Promise<Commit<Reminder>> {
-  return runTransaction(context, (transaction) => {
+  return runTransaction(context, async (transaction) => {
     const { state, today, now } = transaction;
     const reminder = getActiveReminder(state, reminderId);
-    const dueOn = getDueDate(reminder, today);
-    return recordCompletion(transaction, reminder, { kind, doneOn: doneOn ?? today, dueOn, today, actedAt: now });
+    const doneOn = pickedDate ?? today;
+    const isHistoryOnly =
+      isSettledInAdvance(reminder, today) || (await precedesHistory(transaction, reminderId, doneOn));
+    const dueOn = isHistoryOnly ? null : getDueDate(reminder, today);
+    return recordCompletion(transaction, reminder, { kind, doneOn, dueOn, today, actedAt: now });
   });
 }
 

@@ -1,5 +1,6 @@
 import { startTestApp, type TestApp } from '../../../test/testApp';
 import { undoChanges } from '../undoChanges';
+import { archiveReminder, moveReminder } from './changeReminder';
 import { completeReminder } from './completeReminder';
 import { deleteHistoryEntry, loadHistory, redateHistoryEntry } from './history';
 
@@ -68,4 +69,44 @@ test('a deleted entry returns with Undo', async () => {
   await undoChanges(app.context, changes);
 
   expect(await loadHistory(app.context, only.reminderId)).toMatchObject([{ id: only.id, doneOn: '2027-01-10' }]);
+});
+
+test('a moved occurrence that is reopened and done again still settles its original date', async () => {
+  const id = await app.addReminder({ schedule: { scheduleType: 'everyOtherWeekday', anchorDate: '2027-01-14' } });
+  await moveReminder(app.context, id, '2027-01-12');
+  await completeReminder(app.context, id);
+  await deleteHistoryEntry(app.context, (await loadHistory(app.context, id))[0]);
+
+  await completeReminder(app.context, id);
+
+  expect(app.getReminder(id).nextDue).toBe('2027-01-28');
+});
+
+test.each(['completion', 'fixed'])(
+  'deleting an entry leaves a %s schedule that the user archived',
+  async (anchorMode) => {
+    const [latest] = await addCompletedReminder({ anchorMode }, ['2026-12-05', '2027-01-10']);
+    await archiveReminder(app.context, latest.reminderId);
+
+    await deleteHistoryEntry(app.context, latest);
+
+    expect(app.getReminder(latest.reminderId).state).toBe('archived');
+  },
+);
+
+test('re-dating the final entry reopens a schedule that then has another date', async () => {
+  const [final] = await addCompletedReminder({ endDate: '2027-02-05' }, ['2027-01-10']);
+
+  await redateHistoryEntry(app.context, final, '2027-01-02');
+
+  expect(app.getReminder(final.reminderId)).toMatchObject({ state: 'active', nextDue: '2027-02-02' });
+});
+
+test('a schedule that a re-dating finished continues when the date is corrected', async () => {
+  const [only] = await addCompletedReminder({ endDate: '2027-02-05' }, ['2027-01-02']);
+  await redateHistoryEntry(app.context, only, '2027-01-10');
+
+  await redateHistoryEntry(app.context, only, '2027-01-02');
+
+  expect(app.getReminder(only.reminderId)).toMatchObject({ state: 'active', nextDue: '2027-02-02' });
 });

@@ -46,3 +46,11 @@ test('an ended schedule loses its end and continues after the occurrence that wa
 
   expect([state, nextDue, schedule.endDate]).toEqual(['active', '2027-02-11', undefined]);
 });
+
+test('a reminder from the trash keeps a date that an earlier entry also had', async () => {
+  const reminderId = await app.addReminder({ schedule: { scheduleType: 'everyNWeeks', anchorDate: '2027-01-18' } });
+  await completeReminder(app.context, reminderId);
+  await trashReminder(app.context, reminderId);
+
+  expect(await restoreOn('2027-01-20', reminderId)).toMatchObject({ nextDue: '2027-01-18' });
+});

@@ -8,7 +8,7 @@ import {
   type LocalDateTime,
   type TimeZone,
 } from '../localDate';
-import { getActiveSnooze, getDueDate, type Reminder } from '../reminder';
+import { getActiveSnooze, getDueDate, needsGift, type Reminder } from '../reminder';
 import { findFixedDate, isFixedSchedule } from '../schedule';
 
 export const MAX_NAG_REPEATS = 24;
@@ -60,10 +60,6 @@ function getEarlyNoticeDate(reminder: Reminder, occurrenceDate: LocalDate, timeZ
   const saved = timeZone.getLocalDateTime(reminder.updatedAt);
   const date = getLaterDate(noticeDate, saved.time < reminder.notifyTime ? saved.date : addDays(saved.date, 1));
   return date < occurrenceDate ? date : occurrenceDate;
-}
-
-function needsGift({ person }: Reminder, occurrenceDate: LocalDate): boolean {
-  return person !== null && person.giftLeadDays > 0 && person.giftDoneFor !== occurrenceDate;
 }
 
 function listAdvanceNotices(reminder: Reminder, occurrenceDate: LocalDate, timeZone: TimeZone): Candidate[] {

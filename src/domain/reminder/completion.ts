@@ -29,21 +29,31 @@ function advanceTask(reminder: Reminder, dueOn: LocalDate, doneOn: LocalDate, to
   // An occurrence that was moved earlier also settles its original date.
   const settledDate = getLaterDate(dueOn, reminder.movedFrom ?? dueOn);
   const nextDue = computeNextDue({ schedule: reminder.schedule, nextDue: settledDate, doneOn, today });
-  return nextDue ? { ...reminder, nextDue, movedFrom: null } : { ...reminder, state: 'archived' };
+  return nextDue ? { ...reminder, nextDue, movedFrom: null } : { ...reminder, nextDue: dueOn, state: 'archived' };
 }
 
 /** Returns `reminder` as it is after `completion`. */
 export function applyCompletion(reminder: Reminder, completion: Unversioned<Completion>, today: LocalDate): Reminder {
   const { kind, doneOn, dueOn, recordedAt } = completion;
-  if (dueOn === null) return reminder;
+  const lastDoneOn = kind === 'done' ? getLaterDate(doneOn, reminder.lastDoneOn ?? doneOn) : reminder.lastDoneOn;
+  if (dueOn === null) return lastDoneOn === reminder.lastDoneOn ? reminder : { ...reminder, lastDoneOn };
 
   const lastRecordedAt = Math.max(reminder.lastRecordedAt, recordedAt);
-  const recorded = { ...reminder, snoozedUntil: null, lastRecordedAt };
+  const recorded = { ...reminder, snoozedUntil: null, lastDoneOn, lastRecordedAt };
   if (kind === 'gift') return { ...recorded, person: reminder.person && { ...reminder.person, giftDoneFor: dueOn } };
 
-  if (kind === 'done') recorded.lastDoneOn = getLaterDate(doneOn, reminder.lastDoneOn ?? doneOn);
   if (reminder.kind === 'task') return advanceTask(recorded, dueOn, doneOn, today);
   return { ...recorded, nextDue: addDays(dueOn, 1) };
+}
+
+/** The entry that finishes a schedule leaves `nextDue` on the occurrence that it settled. */
+export function isFinalEntry({ schedule, nextDue }: Reminder, { dueOn }: Completion): boolean {
+  const canFinish = schedule.scheduleType === 'once' || schedule.endDate !== undefined;
+  return canFinish && dueOn === nextDue;
+}
+
+export function needsGift({ person }: Reminder, occurrenceDate: LocalDate): boolean {
+  return person !== null && person.giftLeadDays > 0 && person.giftDoneFor !== occurrenceDate;
 }
 
 /** Sorts newest first, by `doneOn` and then by `recordedAt`. */

@@ -16,6 +16,11 @@ export function getDueDate(reminder: Reminder, today: LocalDate): LocalDate | nu
   return computeContractDates({ terms: contract, today: getLaterDate(nextDue, today) }).nextCancellationDay;
 }
 
+/** The coming birthday or contract deadline is done already, so `getDueDate` gives the one after it. */
+export function isSettledInAdvance(reminder: Reminder, today: LocalDate): boolean {
+  return reminder.kind !== 'task' && getDueDate({ ...reminder, nextDue: today }, today) !== getDueDate(reminder, today);
+}
+
 /** An open reminder is active and has an occurrence that can be completed. */
 export function isOpen(reminder: Reminder, today: LocalDate): boolean {
   return reminder.state === 'active' && getDueDate(reminder, today) !== null;
