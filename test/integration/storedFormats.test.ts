@@ -12,7 +12,15 @@ import { getSchemaVersion } from '../../src/db/migrate';
 import migrationScripts from '../../src/db/migrations/bundle.json';
 import type { RecordSet } from '../../src/domain/backup';
 import { queuedActionSchema } from '../../src/domain/queuedAction';
-import { readFixture, readTextFixture, V1_DATABASE_KEY, V1_FILE_KEY, V1_PASSPHRASE } from '../fixtures/v1';
+import { createCodec } from '../../src/sync/codec';
+import {
+  readFixture,
+  readTextFixture,
+  V1_CHANNEL_KEY,
+  V1_DATABASE_KEY,
+  V1_FILE_KEY,
+  V1_PASSPHRASE,
+} from '../fixtures/v1';
 import { buildPdf, getDatabasePath, unlockBytes } from '../storageTools';
 import { createTestServices, launchTestApp, startTestApp } from '../testApp';
 
@@ -90,4 +98,14 @@ test('a version 1 notification log is read', async () => {
   const { delivered } = await loadDeliveryLog(keyValueStore, new Set(), entries[0].instant);
 
   expect(delivered).toMatchObject(entries);
+});
+
+test('a version 1 sync envelope opens', async () => {
+  const { cipher } = await createTestServices();
+
+  const { change } = await createCodec(cipher, V1_CHANNEL_KEY).openMessage(
+    JSON.parse(readTextFixture('syncEnvelope.json')),
+  );
+
+  expect(change.record).toEqual(JSON.parse(readTextFixture('records.json')).reminders[0]);
 });
