@@ -44,17 +44,19 @@ export function useReminderActions(): ReminderActions {
         : t('reminder.toasts.done');
     }
 
-    function describeCompletion(reminder: Reminder, doneOn: LocalDate = today): string {
-      const isHistoryOnly = doneOn < today && doneOn !== reminder.lastDoneOn;
-      return isHistoryOnly ? t('reminder.toasts.historyOnly') : describeNextDate('doneNext', reminder);
+    function describeCompletion(reminder: Reminder, previous: Reminder | undefined): string {
+      if (reminder.lastRecordedAt === previous?.lastRecordedAt) return t('reminder.toasts.historyOnly');
+      if (reminder.person?.giftDoneFor !== previous?.person?.giftDoneFor) return t('birthdays.gift.done');
+      return describeNextDate('doneNext', reminder);
     }
 
     return {
       complete(id, doneOn) {
         context.services.haptics.playSuccess();
+        const previous = context.store.getState().reminders.get(id);
         return runUndoable(
           () => completeReminder(context, id, doneOn),
-          (reminder) => describeCompletion(reminder, doneOn),
+          (reminder) => describeCompletion(reminder, previous),
         );
       },
       skip: (id) =>

@@ -28,6 +28,21 @@ test('ticking a row names the next date', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Done. Next on 11 February');
 });
 
+test('ticking a birthday while its gift is due confirms the gift', async () => {
+  const person = {
+    birthDate: '1990-01-15',
+    yearKnown: true,
+    giftLeadDays: 7,
+    giftDoneFor: null,
+    calendarEventId: null,
+  };
+  await renderHome([buildReminder({ title: 'Mara', kind: 'birthday', person })]);
+
+  await press('checkbox', 'Mark “Mara” as done');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Gift sorted');
+});
+
 test('a second tap on a ticked row does not complete it again', async () => {
   const reminder = buildReminder({ schedule: { anchorMode: 'fixed' } });
   const app = await renderHome([reminder]);
