@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { actionFields } from './actionFields';
 import { createActionSchema } from './createAction';
+import type { Instant } from './localDate';
 import { isSettled } from './notifications';
 import { getDueDate, type Reminder } from './reminder';
 import { localDateSchema } from './valueSchemas';
@@ -23,8 +24,8 @@ export type ReminderAction = z.infer<typeof reminderActionSchema>;
 export type QueuedAction = z.infer<typeof queuedActionSchema>;
 
 /** A stale action refers to an occurrence that is no longer open. */
-export function isStaleAction(action: ReminderAction, reminder: Reminder): boolean {
-  if (isSettled(reminder, action.occurrenceDate, action.shownAt)) return true;
+export function isStaleAction(action: ReminderAction, reminder: Reminder, now: Instant): boolean {
+  if (isSettled(reminder, action.occurrenceDate, action.shownAt, now)) return true;
   const dueDate = getDueDate(reminder, action.tappedOn);
   return dueDate === null || action.occurrenceDate < dueDate;
 }

@@ -13,7 +13,7 @@ const APPLIED_ACTION_RETENTION_MS = 90 * MILLISECONDS_PER_DAY;
 
 function applyReminderAction(transaction: Transaction, action: ReminderAction): void {
   const reminder = transaction.state.reminders.get(action.reminderId);
-  if (!reminder || isStaleAction(action, reminder)) return;
+  if (!reminder || isStaleAction(action, reminder, transaction.now)) return;
 
   const { type, tappedOn, tappedAt, occurrenceDate } = action;
   if (type === 'snooze') return transaction.saveRecord('reminders', applySnooze(reminder, tappedOn));

@@ -26,10 +26,10 @@ function violatesPrivacy({ target, showsTitle, requiresUnlock }: NotificationDat
 }
 
 /** A notification is obsolete once its reminder is completed, snoozed to a later day, inactive or deleted. */
-function isObsolete({ target }: NotificationData, shownAt: Instant, { reminders, today }: Snapshot): boolean {
+function isObsolete({ target }: NotificationData, shownAt: Instant, { reminders, now, today }: Snapshot): boolean {
   if (!target) return false;
   const reminder = reminders.get(target.reminderId);
-  if (!reminder || isSettled(reminder, target.occurrenceDate, shownAt)) return true;
+  if (!reminder || isSettled(reminder, target.occurrenceDate, shownAt, now)) return true;
   return reminder.snoozedUntil !== null && reminder.snoozedUntil > today;
 }
 

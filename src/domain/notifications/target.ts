@@ -16,7 +16,12 @@ export const notificationTargetSchema = z.object({
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
+/** A completion further ahead than this was recorded by a wrong clock, so its time orders nothing. */
+const MAX_CLOCK_SKEW_MS = 60 * 60_000;
+
 /** Something that appeared at `shownAt` for `occurrenceDate` is settled when the user has dealt with it since. */
-export function isSettled(reminder: Reminder, occurrenceDate: LocalDate, shownAt: Instant): boolean {
-  return reminder.state !== 'active' || reminder.lastRecordedAt > shownAt || occurrenceDate < reminder.nextDue;
+export function isSettled(reminder: Reminder, occurrenceDate: LocalDate, shownAt: Instant, now: Instant): boolean {
+  const { state, lastRecordedAt, nextDue } = reminder;
+  const isRecordedSince = lastRecordedAt > shownAt && lastRecordedAt <= now + MAX_CLOCK_SKEW_MS;
+  return state !== 'active' || isRecordedSince || occurrenceDate < nextDue;
 }

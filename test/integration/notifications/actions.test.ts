@@ -1,5 +1,5 @@
 import { advanceClock, flushSubscribers, listDelivered, WEEKLY_FIXED } from './helpers';
-import { pauseReminder } from '../../../src/commands/reminders/changeReminder';
+import { moveReminder, pauseReminder } from '../../../src/commands/reminders/changeReminder';
 import { completeReminder, skipReminder } from '../../../src/commands/reminders/completeReminder';
 import { loadHistory } from '../../../src/commands/reminders/history';
 import { appliedActions } from '../../../src/db/schema/appliedActions';
@@ -204,4 +204,31 @@ test('a tap that launches the app asks for the reminder’s detail screen', asyn
   const { context } = await launchTestApp(app.services);
 
   expect(context.store.getState().navigationRequest).toEqual({ screen: 'ReminderDetail', reminderId });
+});
+
+describe('after a Done on a device whose clock was ahead', () => {
+  async function deliverAfterFutureDone() {
+    const app = await startTestApp({ date: '2027-03-01' });
+    const reminderId = await app.addReminder();
+    await completeReminder(app.context, reminderId);
+    app.services.clock.setLocalTime(TODAY);
+    await moveReminder(app.context, reminderId, TODAY);
+    await advanceClock(app, TODAY, '09:05');
+    return { app, reminderId };
+  }
+
+  test('a delivered notification stays', async () => {
+    const { app } = await deliverAfterFutureDone();
+
+    expect(listDelivered(app)).toHaveLength(1);
+  });
+
+  test('a queued Done counts', async () => {
+    const { app, reminderId } = await deliverAfterFutureDone();
+
+    await app.services.actionQueue.appendAction(buildDone(app, reminderId));
+    await app.refresh();
+
+    expect(app.getReminder(reminderId).nextDue).toBe('2027-02-11');
+  });
 });
