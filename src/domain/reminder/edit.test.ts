@@ -1,5 +1,5 @@
-import { buildReminder } from '../../../test/builders';
 import { applyDraft, getEditDraft } from './edit';
+import { buildReminder } from '../../../test/builders';
 
 const monthEndRent = buildReminder({
   schedule: { anchorMode: 'fixed', anchorDate: '2027-01-31' },
