@@ -12,7 +12,7 @@ export const appearance: typeof english = {
     honey: 'Honig',
     sky: 'Himmel',
     lilac: 'Flieder',
-    rose: 'Rose',
+    rose: 'Rosé',
     clay: 'Terra',
     night: 'Nacht',
     paper: 'Papier',

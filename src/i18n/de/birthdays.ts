@@ -8,14 +8,14 @@ export const birthdays: typeof english = {
   turns: 'wird',
   turned_zero: 'am {{date}} geboren',
   turned_one: 'wurde am {{date}} {{count}} Jahr alt',
-  turned_other: 'wurde am {{date}} {{count}}',
+  turned_other: 'wurde am {{date}} {{count}} Jahre alt',
   leapDay: 'am 29. geboren',
   searchPlaceholder: 'Name oder Notizen',
   gift: {
     reminder: 'Ans Geschenk erinnern',
     due: 'Geschenk fehlt noch',
     done: 'Geschenk besorgt',
-    record: 'Ich habe das Geschenk',
+    record: 'Geschenk ist besorgt',
   },
   empty: {
     title: 'Noch keine Geburtstage',
@@ -23,7 +23,7 @@ export const birthdays: typeof english = {
       'Trag die Menschen ein, die dir wichtig sind. Rondo kennt ihr Alter und erinnert dich rechtzeitig ans Geschenk.',
     action: 'Ersten Geburtstag eintragen',
   },
-  noResults: { title: 'Keine Treffer', message: 'Versuch einen kürzeren Namen.' },
+  noResults: { title: 'Keine Treffer', message: 'Versuch es mit einem kürzeren Namen.' },
   detail: {
     born: 'Geboren',
     yearUnknown: 'Trag das Jahr ein, um das Alter zu sehen',

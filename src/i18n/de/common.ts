@@ -18,7 +18,7 @@ export const common: typeof english = {
   openSettings: 'Einstellungen',
   plus: 'Plus',
   restore: 'Wiederherstellen',
-  save: 'Sichern',
+  save: 'Speichern',
   search: 'Suchen',
   clearSearch: 'Suche leeren',
   tryAgain: 'Erneut versuchen',
@@ -27,7 +27,7 @@ export const common: typeof english = {
   decrease: 'Verringern: {{label}}',
   discard: {
     title: 'Änderungen verwerfen?',
-    message: 'Deine Eingaben sind noch nicht gesichert.',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
     confirm: 'Verwerfen',
     cancel: 'Weiter bearbeiten',
   },

@@ -15,14 +15,14 @@ export const csv: typeof english = {
   },
   import: {
     title: 'Import',
-    message: 'Du siehst zuerst eine Vorschau. Erinnerungen, die du schon hast, werden ausgelassen.',
+    message: 'Du siehst zuerst eine Vorschau. Erinnerungen, die du schon hast, werden nicht doppelt angelegt.',
     action: 'CSV-Datei auswählen',
     rondo: 'Rondo oder eine Tabelle',
     rondoHint: 'Braucht die Spalten „title“ und „nextDue“',
     todoist: 'Todoist',
     todoistHint: 'Ein als CSV exportiertes Projekt',
     tickTick: 'TickTick',
-    tickTickHint: 'Die Sicherungsdatei aus der Web-App',
+    tickTickHint: 'Die Backup-Datei aus der Web-App',
   },
   refused: '„{{fileName}}“ lässt sich nicht importieren',
   refusals: {
@@ -35,7 +35,7 @@ export const csv: typeof english = {
   preview: {
     title: 'Vorschau',
     todoist: 'Todoist-Export',
-    tickTick: 'TickTick-Sicherung',
+    tickTick: 'TickTick-Backup',
     todoistTitle: 'Prüfe die Termine',
     todoistMessage:
       'Todoist exportiert die Wiederholung, aber nicht die nächste Fälligkeit. Solche Aufgaben zählen ab heute.',
@@ -53,8 +53,8 @@ export const csv: typeof english = {
   result: {
     title: 'Importiert',
     done: 'Fertig',
-    undo: 'Import widerrufen',
-    undone: 'Import widerrufen',
+    undo: 'Rückgängig',
+    undone: 'Import rückgängig gemacht',
   },
   summary: {
     new_one: '{{count}} neue Erinnerung',
@@ -90,6 +90,6 @@ export const csv: typeof english = {
     completed: 'Die Aufgabe ist erledigt oder verworfen.',
     unclosedQuote: 'Ein Anführungszeichen wird nicht geschlossen. Die Zeilen danach fehlen womöglich auch.',
     tooManyCells: 'Die Zeile hat mehr Zellen als die Kopfzeile. Setze Text mit Kommas in Anführungszeichen.',
-    listReadOnly: 'Die geteilte Liste „{{value}}“ nimmt ohne Plus keine neuen Erinnerungen an.',
+    listReadOnly: 'Die geteilte Liste „{{value}}“ nimmt ohne Plus keine neuen Erinnerungen auf.',
   },
 };

@@ -26,7 +26,7 @@ export const dates: typeof english = {
     years_one: 'Vor {{count}} Jahr',
     years_other: 'Vor {{count}} Jahren',
   },
-  previousMonth: 'Voriger Monat',
+  previousMonth: 'Vorheriger Monat',
   nextMonth: 'Nächster Monat',
   chooseYear: '{{month}}, Jahr wählen',
 };

@@ -10,5 +10,5 @@ export const errors: typeof english = {
   sharedListReadOnly: 'Diese geteilte Liste nimmt ohne Plus keine neuen Erinnerungen auf. Wähle eine andere Liste.',
   crashTitle: 'Etwas ist schiefgelaufen',
   crashMessage: 'Deine Erinnerungen sind sicher und melden sich weiterhin.',
-  crashAction: 'Zurück zum Start',
+  crashAction: 'Zur Startseite',
 };

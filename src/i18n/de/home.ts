@@ -14,8 +14,8 @@ export const home: typeof english = {
   },
   searchPlaceholder: 'Titel, Notizen oder Kategorie',
   empty: {
-    title: 'Noch nichts zu merken',
-    message: 'Trag die kleinen Aufgaben ein, die immer wiederkehren. Rondo zählt mit.',
+    title: 'Noch keine Erinnerungen',
+    message: 'Trag die kleinen Aufgaben ein, die immer wiederkehren. Rondo behält sie im Blick.',
     action: 'Erste Erinnerung anlegen',
   },
   clear: {
@@ -25,6 +25,6 @@ export const home: typeof english = {
   },
   noResults: {
     title: 'Keine Treffer',
-    message: 'Versuch ein kürzeres Wort oder such in allen Listen.',
+    message: 'Versuch es mit einem kürzeren Wort oder such in allen Listen.',
   },
 };

@@ -10,7 +10,7 @@ export const lock: typeof english = {
     passcode: 'Mit deinem Gerätecode',
     none: 'Dieses Gerät hat keinen Code',
   },
-  failed: 'Rondo konnte nicht bestätigen, dass du es bist. Bitte versuche es noch einmal.',
+  failed: 'Rondo konnte nicht bestätigen, dass du es bist. Versuch es noch einmal.',
   prompts: {
     unlock: 'Rondo entsperren',
     enable: 'App-Sperre einschalten',

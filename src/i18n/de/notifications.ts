@@ -102,7 +102,7 @@ export const notifications: typeof english = {
       early: 'Vorab',
       gift: 'Geschenk',
       snooze: 'Aufgeschoben',
-      nag: 'Wiederholung',
+      nag: 'Nachhaken',
       summary: 'Falls etwas überfällig ist',
     },
   },

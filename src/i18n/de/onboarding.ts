@@ -5,7 +5,7 @@ export const onboarding: typeof english = {
   welcome: {
     title: 'Für alles, was wiederkehrt',
     action: 'Los geht’s',
-    chores: 'Aufgaben, die mitzählen',
+    chores: 'Aufgaben im eigenen Rhythmus',
     choresHint: 'Du hakst ab, Rondo rechnet den nächsten Termin aus.',
     dates: 'Geburtstage und Verträge',
     datesHint: 'Rechtzeitig fürs Geschenk und rechtzeitig zum Kündigen.',
@@ -20,7 +20,7 @@ export const onboarding: typeof english = {
   lockScreen: {
     title: 'Was soll dein Sperrbildschirm zeigen?',
     message: 'Wer dein Handy sieht, kann mitlesen. Du kannst das in den Einstellungen ändern.',
-    generic: 'Privat halten',
+    generic: 'Titel verbergen',
     titles: 'Titel zeigen',
   },
   exampleTitle: 'Wasserfilter wechseln',

@@ -15,7 +15,7 @@ export const phrase: typeof english = {
     privacy: 'Wird auf diesem Gerät erkannt. Nichts wird aufgezeichnet oder gesendet.',
     stop: 'Stopp',
     heard: '„{{transcript}}“',
-    fields: { title: 'Titel', repeat: 'Wiederholen', due: 'Fällig', firstDue: 'Zuerst fällig', time: 'Uhrzeit' },
+    fields: { title: 'Titel', repeat: 'Rhythmus', due: 'Fällig', firstDue: 'Erstmals fällig', time: 'Uhrzeit' },
     noSchedule: 'Es war kein Datum zu hören. Der Rhythmus bleibt, wie er ist.',
     apply: 'Übernehmen',
     repeat: 'Noch einmal sprechen',

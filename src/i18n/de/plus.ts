@@ -144,7 +144,7 @@ export const plus: typeof english = {
     },
     exports: {
       title: 'Kalender und Exporte',
-      text: 'Der Kalender-Sync ist aus, bis du ihn einschaltest. Er schreibt Titel und Termine, aber nie Notizen. Wer den Kalender sehen kann, kann sie lesen. Ein CSV-Export ist nicht verschlüsselt. Der Export für ein neues Handy ist mit deiner Passphrase verschlüsselt.',
+      text: 'Der Kalender-Sync ist aus, bis du ihn einschaltest. Er schreibt Titel und Termine, aber nie Notizen. Wer den Kalender sehen kann, kann sie lesen. Ein CSV-Export ist nicht verschlüsselt. Der Export für ein neues Handy ist mit deinem Passwort verschlüsselt.',
     },
     deletion: {
       title: 'Löschen',

@@ -11,7 +11,7 @@ export const reminder: typeof english = {
     skip: 'Diesmal überspringen',
     move: 'Diesmal verschieben',
     archive: 'Archivieren',
-    saveTemplate: 'Als Vorlage sichern',
+    saveTemplate: 'Als Vorlage speichern',
   },
   toasts: {
     doneNext: 'Erledigt. Wieder am {{date}}',
@@ -23,11 +23,11 @@ export const reminder: typeof english = {
     moved: 'Verschoben auf {{date}}',
     paused: 'Pausiert',
     resumedNext: 'Fortgesetzt. Fällig am {{date}}',
-    ended: 'Der Plan ist beendet. Archiviert',
+    ended: 'Kein weiterer Termin. Archiviert',
     archived: 'Archiviert',
     trashed: 'In den Papierkorb gelegt',
     restored: 'Wiederhergestellt',
-    templateSaved: 'Als Vorlage gesichert',
+    templateSaved: 'Als Vorlage gespeichert',
   },
   states: {
     paused: 'Pausiert',

@@ -31,7 +31,7 @@ export const settings: typeof english = {
   notifications: 'Mitteilungen',
   widgets: 'Widgets',
   assistant: 'Sprachassistent',
-  privacy: 'Privatsphäre',
+  privacy: 'Datenschutz',
   showTitles: 'Titel auf dem Sperrbildschirm',
   showTitlesOff: 'Mitteilungen sagen nur „Du hast eine Erinnerung“',
   showTitlesOn: 'Wer dein Handy sieht, kann sie lesen',

@@ -14,15 +14,18 @@ export const templates: typeof english = {
   editorHint: 'Änderungen gelten für Erinnerungen, die du ab jetzt anlegst.',
   delete: 'Vorlage löschen',
   deleted: 'Vorlage gelöscht',
-  missing: { title: 'Diese Vorlage ist weg', message: 'Sie wurde gelöscht, hier oder auf einem anderen Gerät.' },
+  missing: {
+    title: 'Diese Vorlage gibt es nicht mehr',
+    message: 'Sie wurde gelöscht, hier oder auf einem anderen Gerät.',
+  },
   noResults: {
     title: 'Keine passende Vorlage',
-    message: 'Versuch ein kürzeres Wort oder beginne ohne Vorlage.',
+    message: 'Versuch es mit einem kürzeren Wort oder beginne ohne Vorlage.',
     action: 'Ohne Vorlage anlegen',
   },
   noneSaved: {
     title: 'Noch keine eigenen Vorlagen',
-    message: 'Öffne eine Erinnerung und wähle im Menü „Als Vorlage sichern“.',
+    message: 'Öffne eine Erinnerung und wähle im Menü „Als Vorlage speichern“.',
   },
   shortNames: {
     waterFilter: 'Wasserfilter',

@@ -3,7 +3,7 @@ import type { trash as english } from '../en/trash';
 export const trash: typeof english = {
   paused: {
     title: 'Pausiert',
-    subtitle: 'Hier bleibt alles still, bis du es fortsetzt.',
+    subtitle: 'Keine Mitteilungen, bis du sie fortsetzt.',
     emptyTitle: 'Nichts ist pausiert',
     emptyMessage:
       'Verreist oder keine Saison? Wische auf der Startseite über eine Erinnerung und tippe auf „Pausieren“.',

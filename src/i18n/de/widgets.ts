@@ -12,7 +12,7 @@ export const widgets: typeof english = {
   lateSince: 'Fällig seit {{date}}',
   answers: {
     added: 'Zu Rondo hinzugefügt.',
-    notAdded: 'Rondo konnte das nicht speichern. Bitte versuche es noch einmal.',
+    notAdded: 'Rondo konnte das nicht speichern. Versuch es noch einmal.',
     needsPlus: 'Dafür brauchst du Rondo Plus.',
     nothingDue: 'Heute ist nichts fällig.',
     oneDue: 'Eine Erinnerung ist fällig.',
