@@ -163,3 +163,8 @@
 .dev-phone textarea:focus {
   outline: none;
 }
+
+/* A phone applies `thumbColor` in both states; react-native-web draws a teal thumb when the switch is on. */
+.dev-phone div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { ScreenFooter, ScrollBody } from './ScreenParts';
 import { Text } from './Text';
+import { useReportFooterHeight } from '../hooks/useToast';
 
 interface StackScreenProps {
   title?: string;
@@ -36,6 +37,24 @@ function DismissButton({ dismissal }: Required<Pick<StackScreenProps, 'dismissal
       label={label}
       onPress={dismissScreen}
     />
+  );
+}
+
+function MeasuredFooter({ children }: { children: ReactNode }): ReactElement {
+  const reportFooterHeight = useReportFooterHeight();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    reportFooterHeight(height);
+    return () => reportFooterHeight(0);
+  }, [isFocused, height, reportFooterHeight]);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <ScreenFooter>{children}</ScreenFooter>
+    </View>
   );
 }
 
@@ -79,7 +98,7 @@ export function StackScreen(props: StackScreenProps): ReactElement {
           {children}
         </ScrollBody>
       )}
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      {footer && <MeasuredFooter>{footer}</MeasuredFooter>}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../hooks/useLocalizer';
-import { ShowToastProvider, type Toast } from '../hooks/useToast';
+import { FooterHeightProvider, ShowToastProvider, type Toast } from '../hooks/useToast';
 import { CONTENT_COLUMN, createStyles, duration, layout, radius, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -12,8 +12,8 @@ import { Text } from './Text';
 
 const TOAST_DURATION_MS = 6_000;
 
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 72;
+/** Clears the tab bar. */
+const MIN_BOTTOM_OFFSET = 72;
 
 function ToastBar({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
   const styles = useStyles();
@@ -50,6 +50,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottom = Math.max(Math.max(insets.bottom, spacing.lg) + MIN_BOTTOM_OFFSET, footerHeight + spacing.xs);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -60,9 +62,9 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ShowToastProvider value={setToast}>
-      {children}
+      <FooterHeightProvider value={setFooterHeight}>{children}</FooterHeightProvider>
       {toast && (
-        <View style={[styles.anchor, { bottom: Math.max(insets.bottom, spacing.lg) + BOTTOM_OFFSET }]}>
+        <View style={[styles.anchor, { bottom }]}>
           <ToastBar toast={toast} onDismiss={() => setToast(null)} />
         </View>
       )}

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { recordGift } from '../../commands/reminders/completeReminder';
-import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import type { SheetAction } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { ReminderMenu } from '../../components/reminder/ReminderMenu';
 import type { UpcomingBirthday } from '../../domain/birthday/upcomingBirthdays';
 import type { Reminder } from '../../domain/reminder';
 import { useCommand } from '../../hooks/useCommand';
@@ -53,36 +52,13 @@ export function BirthdayFooter({ birthday }: { birthday: UpcomingBirthday }): Re
   );
 }
 
-export function BirthdayMenu({ reminder: { id, title, state } }: { reminder: Reminder }): ReactElement {
-  const navigation = useNavigation();
+export function BirthdayMenu({ reminder }: { reminder: Reminder }): ReactElement {
   const { t } = useLocalizer();
-  const { pause, archive, trash } = useReminderActions();
-  const [isOpen, setIsOpen] = useState(false);
-
-  async function trashAndLeave(): Promise<void> {
-    if ((await trash(id)).isSuccess) navigation.goBack();
-  }
-
-  const actions: (SheetAction | false)[] = [
-    state === 'active' && { icon: 'pause-outline', label: t('reminder.actions.pause'), onPress: () => void pause(id) },
-    state !== 'archived' && {
-      icon: 'archive-outline',
-      label: t('reminder.actions.archive'),
-      onPress: () => void archive(id),
-    },
-    { icon: 'trash-outline', label: t('common.delete'), isDestructive: true, onPress: () => void trashAndLeave() },
-  ];
-
-  return (
-    <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ActionSheet
-          title={title}
-          actions={actions.filter((action) => action !== false)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  const { pause } = useReminderActions();
+  const pauseAction: SheetAction = {
+    icon: 'pause-outline',
+    label: t('reminder.actions.pause'),
+    onPress: () => void pause(reminder.id),
+  };
+  return <ReminderMenu reminder={reminder} leadingActions={[reminder.state === 'active' && pauseAction]} />;
 }

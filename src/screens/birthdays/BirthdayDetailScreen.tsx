@@ -4,12 +4,11 @@ import { BirthdayFooter, BirthdayMenu } from './BirthdayActions';
 import { BirthdayCard } from './BirthdayCard';
 import { Button } from '../../components/Button';
 import { FieldRow } from '../../components/FieldRow';
+import { NotesSection, NotifyTimeRow } from '../../components/reminder/DetailParts';
 import { HistorySection } from '../../components/reminder/HistorySection';
 import { MissingReminderScreen } from '../../components/reminder/MissingReminderScreen';
 import { ReminderLabels } from '../../components/reminder/ReminderLabels';
-import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
-import { Text } from '../../components/Text';
 import { getUpcomingBirthday, type UpcomingBirthday } from '../../domain/birthday/upcomingBirthdays';
 import { useAppState, useToday } from '../../hooks/useAppState';
 import { useHistory } from '../../hooks/useHistory';
@@ -17,11 +16,9 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import type { ScreenProps } from '../../navigation/routes';
 
 function BirthdayFacts({ birthday }: { birthday: UpcomingBirthday }): ReactElement {
-  const { t, formatDate, formatTime } = useLocalizer();
+  const { t, formatDate } = useLocalizer();
   const { reminder, person, giftStatus } = birthday;
-  const { leadDays } = reminder;
   const { birthDate, yearKnown, giftLeadDays } = person;
-  const time = formatTime(reminder.notifyTime);
   return (
     <>
       <FieldRow
@@ -30,13 +27,7 @@ function BirthdayFacts({ birthday }: { birthday: UpcomingBirthday }): ReactEleme
         value={formatDate(birthDate, yearKnown ? 'dayMonthYear' : 'dayMonth')}
         hint={yearKnown ? undefined : t('birthdays.detail.yearUnknown')}
       />
-      <FieldRow
-        icon="notifications-outline"
-        label={t('detail.remindsYou')}
-        value={
-          leadDays > 0 ? t('detail.timeAndLead', { time, lead: t('dates.daysBefore', { count: leadDays }) }) : time
-        }
-      />
+      <NotifyTimeRow reminder={reminder} />
       <FieldRow
         icon="gift-outline"
         label={t('birthdays.gift.reminder')}
@@ -73,11 +64,7 @@ export function BirthdayDetailScreen({ route, navigation }: ScreenProps<'Birthda
       <ReminderLabels reminder={reminder} />
       <BirthdayCard birthday={birthday} />
       <BirthdayFacts birthday={birthday} />
-      {reminder.notes !== '' && (
-        <Section title={t('editor.notes')}>
-          <Text selectable>{reminder.notes}</Text>
-        </Section>
-      )}
+      <NotesSection notes={reminder.notes} />
       {(history.entries.length > 0 || history.status === 'failed') && <HistorySection history={history} />}
     </StackScreen>
   );

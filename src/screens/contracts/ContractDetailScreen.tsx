@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { ContractFooter } from './detail/ContractFooter';
-import { ContractMenu } from './detail/ContractMenu';
 import { DeadlineCard } from './detail/DeadlineCard';
 import { DecisionRows } from './detail/DecisionRows';
 import { TermRows } from './detail/TermRows';
 import { Timeline } from './detail/Timeline';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { Button } from '../../components/Button';
+import { NotesSection } from '../../components/reminder/DetailParts';
 import { HistorySection } from '../../components/reminder/HistorySection';
 import { MissingReminderScreen } from '../../components/reminder/MissingReminderScreen';
 import { ReminderLabels } from '../../components/reminder/ReminderLabels';
-import { Section } from '../../components/Section';
+import { ReminderMenu } from '../../components/reminder/ReminderMenu';
 import { StackScreen } from '../../components/StackScreen';
-import { Text } from '../../components/Text';
 import { getContractStatus, isContractReminder } from '../../domain/contract/contractStatus';
 import { useAppState, useToday } from '../../hooks/useAppState';
 import { useHistory } from '../../hooks/useHistory';
@@ -40,7 +39,7 @@ export function ContractDetailScreen({ route, navigation }: ScreenProps<'Contrac
         label={t('common.edit')}
         onPress={() => runWithPlus(() => navigation.navigate('ContractEditor', { reminderId }))}
       />
-      <ContractMenu reminder={reminder} />
+      <ReminderMenu reminder={reminder} />
     </>
   );
 
@@ -52,11 +51,7 @@ export function ContractDetailScreen({ route, navigation }: ScreenProps<'Contrac
       {reminder.state === 'active' && <DecisionRows reminder={reminder} status={status} />}
       <Timeline reminder={reminder} />
       <TermRows reminder={reminder} status={status} />
-      {reminder.notes !== '' && (
-        <Section title={t('editor.notes')}>
-          <Text selectable>{reminder.notes}</Text>
-        </Section>
-      )}
+      <NotesSection notes={reminder.notes} />
       <AttachmentSection reminderId={reminderId} />
       {(history.entries.length > 0 || history.status === 'failed') && <HistorySection history={history} />}
     </StackScreen>

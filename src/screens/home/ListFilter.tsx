@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { FilterChips } from '../../components/FilterChips';
 import { useListOptions } from '../../hooks/useListOptions';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { layout, spacing } from '../../theme';
 
 interface ListFilterProps {
   /** `null` selects all lists. */
@@ -17,31 +15,6 @@ export function ListFilter({ listId, onChange }: ListFilterProps): ReactElement 
   const { t } = useLocalizer();
   const listOptions = useListOptions();
   if (listOptions.length < 2) return null;
-  return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('editor.list')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.chips}
-    >
-      {[{ value: null, label: t('home.allLists') }, ...listOptions].map(({ value, ...chipProps }) => (
-        <Chip
-          key={value}
-          role="radio"
-          surface="page"
-          isSelected={value === listId}
-          onPress={() => onChange(value)}
-          {...chipProps}
-        />
-      ))}
-    </ScrollView>
-  );
+  const options = [{ value: null, label: t('home.allLists') }, ...listOptions];
+  return <FilterChips label={t('editor.list')} options={options} value={listId} onChange={onChange} />;
 }
-
-const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.md, paddingHorizontal: layout.cardInset, paddingBottom: spacing.sm },
-});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FieldRow } from '../../components/FieldRow';
+import { NotifyTimeRow } from '../../components/reminder/DetailParts';
 import { getFeatureAccess } from '../../domain/plus';
 import { computeUsualIntervalDays, getActiveSnooze, type Completion, type Reminder } from '../../domain/reminder';
 import { useAppState, useToday } from '../../hooks/useAppState';
@@ -13,7 +14,7 @@ export function FactRows({ reminder, history }: { reminder: Reminder; history: r
   const { t, formatTime, formatDate } = localizer;
   const today = useToday();
   const isNaggingEnabled = useAppState(({ settings }) => getFeatureAccess('nagging', settings) === 'available');
-  const { leadDays, urgent, nagMinutes, movedFrom, lastDoneOn } = reminder;
+  const { urgent, nagMinutes, movedFrom, lastDoneOn } = reminder;
   const time = formatTime(reminder.notifyTime);
   const snoozeDate = getActiveSnooze(reminder, today);
   const usualIntervalDays = computeUsualIntervalDays(history);
@@ -21,13 +22,7 @@ export function FactRows({ reminder, history }: { reminder: Reminder; history: r
 
   return (
     <>
-      <FieldRow
-        icon="notifications-outline"
-        label={t('detail.remindsYou')}
-        value={
-          leadDays > 0 ? t('detail.timeAndLead', { time, lead: t('dates.daysBefore', { count: leadDays }) }) : time
-        }
-      />
+      <NotifyTimeRow reminder={reminder} />
       {urgent && <FieldRow icon="alarm-outline" label={t('reminder.urgent')} value={t('detail.ringsAsAlarm')} />}
       {isNaggingEnabled && nagMinutes !== null && (
         <FieldRow icon="sync-outline" label={t('editor.nag')} value={describeNagInterval(localizer, nagMinutes)} />

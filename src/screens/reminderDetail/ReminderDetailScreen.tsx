@@ -5,12 +5,11 @@ import { DetailMenu } from './DetailMenu';
 import { DueCard } from './DueCard';
 import { FactRows } from './FactRows';
 import { Button } from '../../components/Button';
+import { NotesSection } from '../../components/reminder/DetailParts';
 import { HistorySection } from '../../components/reminder/HistorySection';
 import { MissingReminderScreen } from '../../components/reminder/MissingReminderScreen';
 import { ReminderLabels } from '../../components/reminder/ReminderLabels';
-import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
-import { Text } from '../../components/Text';
 import { useAppState } from '../../hooks/useAppState';
 import { useHistory } from '../../hooks/useHistory';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -44,11 +43,7 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<'Reminde
       <ReminderLabels reminder={reminder} />
       <DueCard reminder={reminder} />
       <FactRows reminder={reminder} history={history.entries} />
-      {reminder.notes !== '' && (
-        <Section title={t('editor.notes')}>
-          <Text selectable>{reminder.notes}</Text>
-        </Section>
-      )}
+      <NotesSection notes={reminder.notes} />
       <HistorySection history={history} />
       <AttachmentSection reminderId={reminderId} />
     </StackScreen>

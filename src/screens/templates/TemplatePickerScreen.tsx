@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TemplateRow } from './TemplateRow';
 import { useTemplateOptions, type TemplateOption } from './useTemplateOptions';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { SearchField } from '../../components/SearchField';
 import { SectionCardList, type CardSection } from '../../components/SectionCardList';
 import { StackScreen } from '../../components/StackScreen';
@@ -100,26 +100,12 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
       <View style={styles.search}>
         <SearchField value={query} onChange={changeQuery} placeholder={t('templates.searchPlaceholder')} />
       </View>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('editor.category')}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filters}
-        contentContainerStyle={styles.chips}
-      >
-        {filters.map(({ key, title }) => (
-          <Chip
-            key={key}
-            role="radio"
-            surface="page"
-            label={title}
-            isSelected={key === filter}
-            onPress={() => setFilter(key)}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips
+        label={t('editor.category')}
+        options={filters.map(({ key, title }) => ({ value: key, label: title }))}
+        value={filter}
+        onChange={setFilter}
+      />
       <SectionCardList
         key={filter}
         sections={sections.map((section) => filterSection(section, filter, searchTerms))}
@@ -140,6 +126,4 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: layout.cardInset, paddingBottom: spacing.sm },
-  filters: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.md, paddingHorizontal: layout.cardInset, paddingBottom: spacing.sm },
 });

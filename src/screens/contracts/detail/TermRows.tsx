@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { DetailPartProps } from './detailProps';
 import { FieldRow } from '../../../components/FieldRow';
+import { NotifyTimeRow } from '../../../components/reminder/DetailParts';
 import { Section } from '../../../components/Section';
 import { computeAnnualCost } from '../../../domain/contract';
 import { getActiveSnooze } from '../../../domain/reminder';
@@ -20,7 +21,7 @@ export function TermRows({ reminder, status }: DetailPartProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatTime } = localizer;
   const today = useToday();
-  const { contract, leadDays } = reminder;
+  const { contract } = reminder;
   const { cost, costPeriod, currency } = contract;
   const annualCost = computeAnnualCost(contract);
   const time = formatTime(reminder.notifyTime);
@@ -60,15 +61,7 @@ export function TermRows({ reminder, status }: DetailPartProps): ReactElement {
       {TEXT_ROWS.filter(({ field }) => contract[field] !== '').map(({ field, icon }) => (
         <FieldRow key={field} icon={icon} label={t(`contracts.fields.${field}`)} value={contract[field]} />
       ))}
-      {status.phase === 'running' && reminder.state === 'active' && (
-        <FieldRow
-          icon="notifications-outline"
-          label={t('detail.remindsYou')}
-          value={
-            leadDays > 0 ? t('detail.timeAndLead', { time, lead: t('dates.daysBefore', { count: leadDays }) }) : time
-          }
-        />
-      )}
+      {status.phase === 'running' && reminder.state === 'active' && <NotifyTimeRow reminder={reminder} />}
       {snoozeDate && (
         <FieldRow
           icon="moon-outline"

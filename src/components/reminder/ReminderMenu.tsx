@@ -1,13 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import type { DetailPartProps } from './detailProps';
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { IconButton } from '../../../components/IconButton';
-import { useLocalizer } from '../../../hooks/useLocalizer';
-import { useReminderActions } from '../../../hooks/useReminderActions';
+import type { Reminder } from '../../domain/reminder';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useReminderActions } from '../../hooks/useReminderActions';
+import { ActionSheet, type SheetAction } from '../ActionSheet';
+import { IconButton } from '../IconButton';
 
-export function ContractMenu({ reminder: { id, title, state } }: Pick<DetailPartProps, 'reminder'>): ReactElement {
+interface ReminderMenuProps {
+  reminder: Reminder;
+  /** Listed before Archive and Delete. `false` entries are left out. */
+  leadingActions?: readonly (SheetAction | false)[];
+}
+
+/** The menu button of a detail screen. */
+export function ReminderMenu({ reminder: { id, title, state }, leadingActions = [] }: ReminderMenuProps): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalizer();
   const { archive, trash } = useReminderActions();
@@ -18,6 +25,7 @@ export function ContractMenu({ reminder: { id, title, state } }: Pick<DetailPart
   }
 
   const actions: (SheetAction | false)[] = [
+    ...leadingActions,
     state !== 'archived' && {
       icon: 'archive-outline',
       label: t('reminder.actions.archive'),
