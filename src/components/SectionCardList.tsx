@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, layout, radius, spacing, type ToneName } from '../theme';
+import { ListCell } from './ListCell';
 import { SectionStrip } from './SectionCard';
 
 /** Leaves the last row reachable while the undo bar is shown. */
@@ -68,6 +69,7 @@ export function SectionCardList<T>({
     <FlashList
       data={cells}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       keyExtractor={(cell) => (cell.type === 'item' ? getKey(cell.item) : cell.section.key)}
       getItemType={(cell) => cell.type}
       ListHeaderComponent={header}
