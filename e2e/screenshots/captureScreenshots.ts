@@ -63,6 +63,12 @@ function createTools(page: Page, variant: Variant, filePrefix: string): SceneToo
   };
 }
 
+function reportPageError(scene: Scene, message: string) {
+  if (scene.expectedErrors?.test(message)) return;
+  console.error(`${scene.name}: ${message}`);
+  process.exitCode = 1;
+}
+
 async function captureScene(preview: Preview, scene: Scene, variantName: string) {
   const variant = VARIANTS[variantName];
   const { width, height, language, colorScheme } = variant;
@@ -73,8 +79,8 @@ async function captureScene(preview: Preview, scene: Scene, variantName: string)
     locale: language === 'de' ? 'de-DE' : 'en-GB',
   };
   const page = await preview.openPage(options, (newPage) => emulateSafeArea(newPage, variant));
-  page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
-  page.on('console', (message) => message.type() === 'error' && console.error(`${scene.name}: ${message.text()}`));
+  page.on('pageerror', (error) => reportPageError(scene, error.stack ?? error.message));
+  page.on('console', (message) => message.type() === 'error' && reportPageError(scene, message.text()));
   const tools = createTools(page, variant, `output/screenshots/${variantName}/${scene.name}`);
   try {
     await prepareData(page, scene);

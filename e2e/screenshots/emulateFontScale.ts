@@ -12,6 +12,9 @@ export function emulateFontScale(page: Page, fontScale: number) {
     const updates = elements.flatMap((element) => {
       const style = getComputedStyle(element);
       if (element.dataset.isScaled || style.fontFamily.includes('ionicons')) return [];
+      // A span that appears later inherits the size of its already scaled parent.
+      const scaledParent = element.parentElement.closest('[data-is-scaled]');
+      if (scaledParent && getComputedStyle(scaledParent).fontSize === style.fontSize) return [];
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
       for (let depth = 0; fiber && depth < 6 && !fiber.memoizedProps?.maxFontSizeMultiplier; depth += 1)
         fiber = fiber.return;

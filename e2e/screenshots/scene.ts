@@ -21,5 +21,7 @@ export interface Scene {
   /** The default is an onboarded user with the demo data. */
   start?: 'freshInstall' | 'empty';
   hasPlus?: boolean;
+  /** Matches the errors that the app logs for faults that the scene injects. Any other logged error fails the run. */
+  expectedErrors?: RegExp;
   run: (tools: SceneTools) => Promise<void>;
 }

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { Resvg } from '@resvg/resvg-js';
 import type { FileChooser, Page } from 'playwright-core';
 
@@ -101,13 +103,16 @@ export const scenes: Scene[] = [
       const download = page.waitForEvent('download');
       await tap(t('backups.transfer.exportAction'));
       await capture('progress');
-      const exportPath = `output/screenshots/${(await download).suggestedFilename()}`;
-      await (await download).saveAs(exportPath);
+      const exportFile = {
+        name: (await download).suggestedFilename(),
+        mimeType: 'application/octet-stream',
+        buffer: await readFile(await (await download).path()),
+      };
       await capture('exported');
 
       await page.evaluate(() => rondoDev.clearData());
       await tap(t('backups.transfer.import'), 'radio');
-      await pickFile(tools, t('backups.transfer.chooseFile'), exportPath);
+      await pickFile(tools, t('backups.transfer.chooseFile'), exportFile);
       await passphraseInput.fill('something else');
       await tap(t('backups.transfer.importAction'));
       await page.getByText(t('backups.transfer.errors.wrongPassphrase')).waitFor();
@@ -120,6 +125,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'data-recovery',
+    expectedErrors: /^(startRuntime|listBackups) /,
     async run({ page, t, tap, capture }) {
       await addDailyBackups(page, 2);
       await relaunchWithFaults(page, { isKeyStoreLocked: true });

@@ -13,6 +13,7 @@ function changeSystem(page: Page, patch: Partial<FakeNotifierState>) {
 export const scenes: Scene[] = [
   {
     name: 'notifications-settings',
+    expectedErrors: /isSchedulingRefused/,
     async run({ page, t, tap, openSettings, scrollToEnd, capture }) {
       await openSettings();
       await tap(t('settings.notifications'));

@@ -1,15 +1,5 @@
-import type { Page } from 'playwright-core';
-
 import type { Scene } from '../scene';
-
-/** Advances the clock and dismisses the notifications that this delivers. */
-function setDate(page: Page, date: string) {
-  return page.evaluate(async (newDate) => {
-    rondoDev.fakes.clock.setLocalTime(newDate);
-    await rondoDev.refreshApp();
-    rondoDev.fakes.notifier.state.setState({ delivered: [] });
-  }, date);
-}
+import { setDate } from '../setDate';
 
 export const scenes: Scene[] = [
   {

@@ -5,6 +5,7 @@ import type { Scene } from '../scene';
 export const scenes: Scene[] = [
   {
     name: 'plus-appearance',
+    expectedErrors: /^setIconName /,
     async run({ page, t, tap, capture, openSettings, scrollToEnd }) {
       const name = t('appearance.names.lilac');
       await openSettings();
@@ -30,6 +31,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'plus-paywall',
+    expectedErrors: /^(listProducts|purchasePlus) /,
     async run({ page, t, tap, capture, openSettings, scrollToEnd }) {
       const setBillingState = (patch: object) =>
         page.evaluate((state) => rondoDev.fakes.billing.state.setState(state), patch);
