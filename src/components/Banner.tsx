@@ -35,6 +35,7 @@ export function Banner({ icon, title, message, tone = 'warning', action }: Banne
             <Text variant="label" style={[styles.actionLabel, { color }]}>
               {action.label}
             </Text>
+            <Icon name="chevron-forward" size={14} color={color} />
           </Pressable>
         )}
       </View>
@@ -54,6 +55,12 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
-  action: { minHeight: layout.touchTarget, minWidth: layout.touchTarget, justifyContent: 'center' },
-  actionLabel: { fontWeight: '700' },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: layout.touchTarget,
+    minWidth: layout.touchTarget,
+    maxWidth: '100%',
+  },
+  actionLabel: { flexShrink: 1, fontWeight: '700' },
 });

@@ -21,7 +21,7 @@ export interface FieldRowProps {
   badge?: ReactNode;
   /** Shown at the end of the row, such as a compact `Button`. */
   trailing?: ReactNode;
-  /** Marks a row that opens another screen. */
+  /** Marks a row that opens another screen, or expands among such rows. */
   hasChevron?: boolean;
   hasSeparator?: boolean;
   onPress?: () => void;
@@ -43,6 +43,7 @@ function RowContent({
   badge,
   trailing,
   hasChevron,
+  isExpanded,
 }: FieldRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -70,7 +71,7 @@ function RowContent({
         )}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} color={colors.outline} />}
+      {hasChevron && <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={18} color={colors.outline} />}
     </>
   );
 }

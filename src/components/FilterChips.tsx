@@ -1,14 +1,29 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { layout, spacing } from '../theme';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './ChipGroup';
 
-/** A single choice as one scrolling line of chips above a `SectionCardList`. */
+/** A single choice as one scrolling line of chips above a `SectionCardList`. It keeps the chosen chip in view. */
 export function FilterChips<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const visibleWidth = Math.min(useWindowDimensions().width, layout.maxContentWidth);
+  const [chipCenters, setChipCenters] = useState<ReadonlyMap<T, number>>(new Map());
+  const selectedCenter = chipCenters.get(value) ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - visibleWidth / 2) });
+  }, [selectedCenter, visibleWidth]);
+
+  function recordChipCenter(optionValue: T, { nativeEvent }: LayoutChangeEvent): void {
+    const { x, width } = nativeEvent.layout;
+    setChipCenters((centers) => new Map(centers).set(optionValue, x + width / 2));
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -18,14 +33,15 @@ export function FilterChips<T>({ label, options, value, onChange }: ChoiceProps<
       contentContainerStyle={styles.chips}
     >
       {options.map(({ value: optionValue, ...chipProps }) => (
-        <Chip
-          key={String(optionValue)}
-          role="radio"
-          surface="page"
-          isSelected={optionValue === value}
-          onPress={() => onChange(optionValue)}
-          {...chipProps}
-        />
+        <View key={String(optionValue)} onLayout={(event) => recordChipCenter(optionValue, event)}>
+          <Chip
+            role="radio"
+            surface="page"
+            isSelected={optionValue === value}
+            onPress={() => onChange(optionValue)}
+            {...chipProps}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -5,13 +5,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, layout, spacing } from '../theme';
 
+interface ScrollBodyProps {
+  /** Reports whether the content has moved away from its top. */
+  onScrolledChange?: (isScrolled: boolean) => void;
+  children: ReactNode;
+}
+
 /** A scrolling column that keeps the focused field above the keyboard. */
-export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
+export function ScrollBody({ onScrolledChange, children }: ScrollBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={spacing.xxxl}
       keyboardShouldPersistTaps="handled"
+      onScroll={({ nativeEvent }) => onScrolledChange?.(nativeEvent.contentOffset.y > 0)}
+      scrollEventThrottle={16}
       style={styles.scroll}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
     >

@@ -5,13 +5,13 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../hooks/useLocalizer';
 import { useServices } from '../hooks/useServices';
 import { useShowToast } from '../hooks/useToast';
-import { CONTENT_COLUMN, createStyles, layout, radius, spacing } from '../theme';
+import { createStyles, layout, LIMITED_FONT_SCALE, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -39,6 +39,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - layout.maxContentWidth) / 2);
   const { lifecycle } = useServices();
   const { t } = useLocalizer();
   const showToast = useShowToast();
@@ -70,6 +71,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
       backdropComponent={Backdrop}
+      style={{ marginHorizontal: sideMargin }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -81,7 +83,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
         >
           <View style={styles.header}>
-            <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+            <Text
+              variant="heading"
+              role="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -97,7 +105,7 @@ const useStyles = createStyles((colors) => ({
   backdrop: { backgroundColor: colors.scrim },
   background: { borderRadius: radius.sheet, backgroundColor: colors.card },
   handle: { width: 36, backgroundColor: colors.outline },
-  content: { ...CONTENT_COLUMN, paddingHorizontal: layout.screenMargin },
+  content: { paddingHorizontal: layout.screenMargin },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md, marginBottom: spacing.xs },
   title: { flex: 1 },
 }));

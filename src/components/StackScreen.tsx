@@ -1,15 +1,15 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../hooks/useLocalizer';
-import { CONTENT_COLUMN, layout, spacing, useTheme } from '../theme';
+import { CONTENT_COLUMN, getTitleVariant, layout, LIMITED_FONT_SCALE, spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { ScreenFooter, ScrollBody } from './ScreenParts';
 import { Text } from './Text';
-import { useReportFooterHeight } from '../hooks/useToast';
+import { useToastClearance } from '../hooks/useToastClearance';
 
 interface StackScreenProps {
   title?: string;
@@ -41,18 +41,9 @@ function DismissButton({ dismissal }: Required<Pick<StackScreenProps, 'dismissal
 }
 
 function MeasuredFooter({ children }: { children: ReactNode }): ReactElement {
-  const reportFooterHeight = useReportFooterHeight();
-  const isFocused = useIsFocused();
-  const [height, setHeight] = useState(0);
-
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    reportFooterHeight(height);
-    return () => reportFooterHeight(0);
-  }, [isFocused, height, reportFooterHeight]);
-
+  const handleLayout = useToastClearance();
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View onLayout={handleLayout}>
       <ScreenFooter>{children}</ScreenFooter>
     </View>
   );
@@ -62,10 +53,12 @@ export function StackScreen(props: StackScreenProps): ReactElement {
   const { title, subtitle, dismissal = 'back', actions, footer, variant = 'rows', children } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const backgroundColor = variant === 'cards' ? colors.page : colors.canvas;
 
   const heading = title !== undefined && (
     <View style={[styles.heading, variant === 'cards' && styles.cardsHeading]}>
-      <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+      <Text variant={getTitleVariant(title)} role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {title}
       </Text>
       {subtitle !== undefined && (
@@ -77,13 +70,8 @@ export function StackScreen(props: StackScreenProps): ReactElement {
   );
 
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, backgroundColor: variant === 'cards' ? colors.page : colors.canvas },
-      ]}
-    >
-      <View style={styles.bar}>
+    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor }]}>
+      <View style={[styles.bar, { borderBottomColor: isScrolled ? colors.separator : backgroundColor }]}>
         <DismissButton dismissal={dismissal} />
         <View style={styles.actions}>{actions}</View>
       </View>
@@ -93,7 +81,7 @@ export function StackScreen(props: StackScreenProps): ReactElement {
           {children}
         </View>
       ) : (
-        <ScrollBody>
+        <ScrollBody onScrolledChange={setIsScrolled}>
           {heading}
           {children}
         </ScrollBody>
@@ -113,6 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
   },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   heading: { gap: spacing.xs, marginBottom: spacing.lg },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, spacing, typography, useTheme } from '../theme';
+import { getTitleVariant, layout, LIMITED_FONT_SCALE, spacing, typography, useTheme } from '../theme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
@@ -28,12 +28,13 @@ export function TitleField({
   trailing,
 }: TitleFieldProps): ReactElement {
   const { colors } = useTheme();
+  const variant = getTitleVariant(value);
   return (
     <View style={styles.field}>
       <View style={styles.row}>
         <View style={styles.inputFrame}>
           {/* The invisible copy gives the input its height, so that it grows with the text. */}
-          <Text variant="title" aria-hidden style={styles.sizer}>
+          <Text variant={variant} maxFontSizeMultiplier={LIMITED_FONT_SCALE} aria-hidden style={styles.sizer}>
             {`${value || placeholder}\u200B`}
           </Text>
           <TextInput
@@ -43,11 +44,12 @@ export function TitleField({
             value={value}
             onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
             autoFocus={autoFocus}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             multiline
             scrollEnabled={false}
             submitBehavior="blurAndSubmit"
             returnKeyType="done"
-            style={[StyleSheet.absoluteFill, styles.input]}
+            style={[StyleSheet.absoluteFill, typography[variant], styles.input]}
           />
         </View>
         {trailing}
@@ -62,5 +64,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   inputFrame: { flex: 1, minHeight: layout.touchTarget },
   sizer: { opacity: 0, paddingVertical: spacing.xs },
-  input: { ...typography.title, paddingVertical: spacing.xs, textAlignVertical: 'top' },
+  input: { paddingVertical: spacing.xs, textAlignVertical: 'top' },
 });

@@ -1,19 +1,26 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../hooks/useLocalizer';
-import { FooterHeightProvider, ShowToastProvider, type Toast } from '../hooks/useToast';
-import { CONTENT_COLUMN, createStyles, duration, layout, radius, spacing, useTheme } from '../theme';
+import { ReserveBarHeightProvider, ShowToastProvider, type Toast } from '../hooks/useToast';
+import {
+  CONTENT_COLUMN,
+  createStyles,
+  duration,
+  layout,
+  LIMITED_FONT_SCALE,
+  radius,
+  spacing,
+  useTheme,
+} from '../theme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { joinNumberAndWord } from '../i18n/joinNumberAndWord';
 
 const TOAST_DURATION_MS = 6_000;
-
-/** Clears the tab bar. */
-const MIN_BOTTOM_OFFSET = 72;
 
 function ToastBar({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
   const styles = useStyles();
@@ -31,12 +38,18 @@ function ToastBar({ toast, onDismiss }: { toast: Toast; onDismiss: () => void })
         name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
         color={toast.isError ? colors.onInverse : colors.inverseAccent}
       />
-      <Text role="alert" variant="label" color="onInverse" style={styles.message}>
-        {toast.message}
+      <Text
+        role="alert"
+        variant="label"
+        color="onInverse"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.message}
+      >
+        {joinNumberAndWord(toast.message)}
       </Text>
       {toast.onUndo && (
         <Pressable onPress={handleUndo} style={styles.undo}>
-          <Text variant="label" color="onInverse" style={styles.undoLabel}>
+          <Text variant="label" color="onInverse" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.undoLabel}>
             {t('common.undo')}
           </Text>
         </Pressable>
@@ -50,8 +63,15 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const bottom = Math.max(Math.max(insets.bottom, spacing.lg) + MIN_BOTTOM_OFFSET, footerHeight + spacing.xs);
+  const [bottomBar, setBottomBar] = useState<{ height: number } | null>(null);
+  const bottom = Math.max(bottomBar?.height ?? 0, insets.bottom, spacing.md) + spacing.md;
+
+  const reserveBarHeight = useCallback((height: number) => {
+    const bar = { height };
+    setBottomBar(bar);
+    // The next screen may gain focus before this one loses it.
+    return () => setBottomBar((currentBar) => (currentBar === bar ? null : currentBar));
+  }, []);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -62,7 +82,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ShowToastProvider value={setToast}>
-      <FooterHeightProvider value={setFooterHeight}>{children}</FooterHeightProvider>
+      <ReserveBarHeightProvider value={reserveBarHeight}>{children}</ReserveBarHeightProvider>
       {toast && (
         <View style={[styles.anchor, { bottom }]}>
           <ToastBar toast={toast} onDismiss={() => setToast(null)} />
@@ -76,6 +96,7 @@ const useStyles = createStyles((colors) => ({
   anchor: { position: 'absolute', left: layout.cardInset, right: layout.cardInset, pointerEvents: 'box-none' },
   bar: {
     ...CONTENT_COLUMN,
+    maxWidth: layout.maxContentWidth - 2 * layout.cardInset,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

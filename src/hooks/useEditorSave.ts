@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useLocalizer } from './useLocalizer';
 import { useServices } from './useServices';
+import { useShowToast } from './useToast';
 
 export interface EditorSave {
   isSaving: boolean;
@@ -16,6 +17,7 @@ export function useEditorSave(hasChanges: boolean): EditorSave {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const { t } = useLocalizer();
+  const showToast = useShowToast();
   const [isSaving, setIsSaving] = useState(false);
   const isSavingRef = useRef(false);
 
@@ -40,6 +42,8 @@ export function useEditorSave(hasChanges: boolean): EditorSave {
   function runSave(save: () => Promise<void>): void {
     if (isSavingRef.current) return;
     Keyboard.dismiss();
+    // An error from an earlier attempt no longer applies.
+    showToast(null);
     updateSaving(true);
     void save().finally(() => updateSaving(false));
   }

@@ -9,6 +9,8 @@ export interface Toast {
 /** `null` hides the current toast. */
 export const [ShowToastProvider, useShowToast] = createRequiredContext<(toast: Toast | null) => void>('ShowToast');
 
-/** Reports the height of the focused screen's footer, safe area included, or 0 without one. Toasts stay above it. */
-export const [FooterHeightProvider, useReportFooterHeight] =
-  createRequiredContext<(height: number) => void>('FooterHeight');
+/** Keeps toasts above a bottom bar of `height`, safe area included, until the returned function is called. */
+type ReserveBarHeight = (height: number) => () => void;
+
+export const [ReserveBarHeightProvider, useReserveBarHeight] =
+  createRequiredContext<ReserveBarHeight>('ReserveBarHeight');

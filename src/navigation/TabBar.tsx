@@ -9,6 +9,7 @@ import { useLocalizer } from '../hooks/useLocalizer';
 import { usePlusGate } from '../hooks/usePlusGate';
 import { CONTENT_COLUMN, createStyles, layout, radius, spacing, useTheme } from '../theme';
 import type { TabRoutes } from './routes';
+import { useToastClearance } from '../hooks/useToastClearance';
 
 const TAB_ICONS = { Home: 'checkbox', Birthdays: 'gift', Contracts: 'document-text', More: 'menu' } as const;
 
@@ -17,6 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { colors } = useTheme();
   const { t } = useLocalizer();
   const { runWithPlus } = usePlusGate('contracts');
+  const handleLayout = useToastClearance();
   const tabNames = state.routeNames as (keyof TabRoutes)[];
   const activeTab = tabNames[state.index];
 
@@ -37,7 +39,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   const addAction = getAddAction();
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.md) }]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.md) }]}
+    >
       <View style={styles.content}>
         <View role="tablist" style={styles.tabs}>
           {tabNames.map((name, index) => {

@@ -18,6 +18,8 @@ export const layout = {
 export const CONTENT_COLUMN = { width: '100%', maxWidth: layout.maxContentWidth, alignSelf: 'center' } as const;
 
 export const MAX_FONT_SCALE = 1.65;
+/** Titles and toasts start large or have little room, so they grow less. */
+export const LIMITED_FONT_SCALE = 1.3;
 export const DISPLAY_FONT = 'BricolageGrotesque_800ExtraBold';
 
 export const typography = {
@@ -35,3 +37,10 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_SHORT_TITLE_LENGTH = 48;
+
+/** A long title is set smaller, so that it does not fill the screen. */
+export function getTitleVariant(title: string): 'title' | 'heading' {
+  return title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : 'title';
+}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { joinNumberAndWord } from '../../i18n/joinNumberAndWord';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
 import { ProgressRing } from '../ProgressRing';
 import { Text } from '../Text';
@@ -9,13 +10,11 @@ import { Text } from '../Text';
 const RING_SIZE = 104;
 const RING_STROKE_WIDTH = 9;
 
+/** Below this window width, "30. September" does not fit beside the ring as a heading. */
+const MIN_HEADING_WINDOW_WIDTH = 375;
+
 /** The text inside the ring cannot grow with the system text size; the card repeats the date at full size. */
 const RING_FONT_SCALE = 1.1;
-
-/** Lets a long date wrap after its weekday and not between the day and the month. */
-function joinDayAndMonth(dateText: string): string {
-  return dateText.replace(/(\d\.?) (?=\D)/, '$1\u00A0');
-}
 
 export function Countdown({ daysLeft }: { daysLeft: number }): ReactElement {
   const { t } = useLocalizer();
@@ -52,6 +51,7 @@ export interface RingCardProps {
 export function RingCard({ progress, isAlert, center, label, title, caption }: RingCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const titleVariant = useWindowDimensions().width < MIN_HEADING_WINDOW_WIDTH ? 'subheading' : 'heading';
   return (
     <View accessible style={styles.card}>
       <ProgressRing
@@ -66,11 +66,11 @@ export function RingCard({ progress, isAlert, center, label, title, caption }: R
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
-        <Text variant="heading" maxFontSizeMultiplier={1.2}>
-          {joinDayAndMonth(title)}
+        <Text variant={titleVariant} maxFontSizeMultiplier={1.2}>
+          {joinNumberAndWord(title)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {caption}
+          {joinNumberAndWord(caption)}
         </Text>
       </View>
     </View>

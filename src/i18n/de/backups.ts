@@ -73,7 +73,7 @@ export const backups: typeof english = {
     attachments: 'Anhänge',
     goHome: 'Zur Startseite',
     progress: {
-      key: 'Passwort wird verarbeitet',
+      key: 'Schlüssel wird berechnet',
       records: 'Erinnerungen werden verarbeitet',
       attachments: 'Anhang {{position}} von {{total}}',
       hint: 'Lass Rondo so lange geöffnet.',

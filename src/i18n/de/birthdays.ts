@@ -42,7 +42,7 @@ export const birthdays: typeof english = {
     yearPlaceholder: 'Optional',
     dateHint: 'Lass das Jahr leer, wenn du es nicht kennst.',
     preview: '{{date}} · {{when}}',
-    previewWithAge: '{{date}} · {{age}}. Geburtstag {{when}}',
+    previewWithAge: '{{date}} · wird {{when}} {{age}}',
     notesPlaceholder: 'Geschenkideen, Größen, Lieblingskuchen',
     errors: {
       nameMissing: 'Gib einen Namen ein.',

@@ -22,7 +22,7 @@ export const calendar: typeof english = {
     offHint: 'Entfernt die Termine aus dem Kalender',
     visibilityTitle: 'Wer das sehen kann',
     visibility:
-      'Im Kalender sind Titel und Termine nicht mehr von Rondo verschlüsselt. Der Anbieter des Kalenders, alle, mit denen er geteilt ist, und Apps mit Kalenderzugriff können sie lesen, auch mit App-Sperre. Notizen werden nie eingetragen.',
+      'Titel und Termine stehen unverschlüsselt im Kalender, auch mit App-Sperre. Lesen können sie der Anbieter, Apps mit Kalenderzugriff und alle, mit denen du ihn teilst. Notizen werden nie eingetragen.',
     oneWay:
       'Der Sync geht nur in eine Richtung. Rondo markiert seine Termine mit ↻ und stellt sie wieder her, wenn du sie im Kalender änderst oder löschst.',
     syncing: 'Kalender wird aktualisiert',

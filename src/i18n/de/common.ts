@@ -15,7 +15,7 @@ export const common: typeof english = {
   notNow: 'Jetzt nicht',
   off: 'Aus',
   on: 'An',
-  openSettings: 'Einstellungen',
+  openSettings: 'Einstellungen öffnen',
   plus: 'Plus',
   restore: 'Wiederherstellen',
   save: 'Speichern',

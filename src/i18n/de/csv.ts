@@ -53,7 +53,7 @@ export const csv: typeof english = {
   result: {
     title: 'Importiert',
     done: 'Fertig',
-    undo: 'Rückgängig',
+    undo: 'Import rückgängig machen',
     undone: 'Import rückgängig gemacht',
   },
   summary: {

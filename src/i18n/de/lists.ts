@@ -11,8 +11,8 @@ export const lists: typeof english = {
   reminderCount_zero: 'Keine Erinnerungen',
   reminderCount_one: '{{count}} Erinnerung',
   reminderCount_other: '{{count}} Erinnerungen',
-  contentsQuestion_one: 'Was soll mit der Erinnerung darin passieren?',
-  contentsQuestion_other: 'Was soll mit den {{count}} Erinnerungen darin passieren?',
+  contentsQuestion_one: 'Wohin mit der Erinnerung?',
+  contentsQuestion_other: 'Wohin mit den {{count}} Erinnerungen?',
   moveTo: 'Nach „{{name}}“ verschieben',
   list: {
     title: 'Listen',

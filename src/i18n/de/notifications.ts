@@ -77,7 +77,7 @@ export const notifications: typeof english = {
     hibernationExempt: 'Erinnerungen kommen auch, wenn du Rondo monatelang nicht öffnest.',
     hibernationPossible:
       'Schalte „App-Aktivität bei Nichtnutzung stoppen“ aus, sonst bleiben Erinnerungen nach einigen Monaten ohne Nutzung aus.',
-    urgent: 'Auch lautlos klingeln',
+    urgent: 'Trotz „Lautlos“ klingeln',
   },
   urgentModes: {
     alarm: 'Dringende Erinnerungen klingeln wie ein Wecker.',

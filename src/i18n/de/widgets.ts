@@ -29,7 +29,7 @@ export const widgets: typeof english = {
     },
     lockedTitle: 'Die App-Sperre ist an',
     lockedMessage: 'Widgets zeigen nur, wie viele Erinnerungen fällig sind.',
-    howTo: 'Widget hinzufügen',
+    howTo: 'So geht’s',
     iosSteps: [
       'Halte eine freie Stelle auf dem Home-Bildschirm gedrückt.',
       'Tippe auf „Bearbeiten“ oder + und suche nach Rondo.',
@@ -40,7 +40,7 @@ export const widgets: typeof english = {
       'Tippe auf „Widgets“ und suche nach Rondo.',
       'Ziehe die gewünschte Größe an ihren Platz.',
     ],
-    pin: 'Zum Startbildschirm hinzufügen',
+    pin: 'Widget hinzufügen',
     quickAction: 'Schnellaktion',
     quickActionHint: 'Halte das Rondo-Symbol gedrückt, um direkt eine Erinnerung anzulegen.',
   },

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import type { AppIconName } from '../../domain/appearance';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, LIMITED_FONT_SCALE, spacing } from '../../theme';
 
 const RING_WIDTH = 2;
 const RING_GAP = 2;
@@ -65,6 +65,7 @@ export function ChoiceGrid<Name extends AppIconName>(props: ChoiceGridProps<Name
             <Text
               variant="caption"
               color={isSelected ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               style={isSelected && styles.selectedName}
             >
               {getDisplayName(name)}

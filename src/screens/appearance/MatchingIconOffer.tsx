@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { ColorTheme } from '../../domain/settings';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { createStyles, duration, radius, spacing } from '../../theme';
+import { createStyles, duration, LIMITED_FONT_SCALE, radius, spacing } from '../../theme';
 
 interface MatchingIconOfferProps {
   colorTheme: ColorTheme;
@@ -20,7 +20,7 @@ export function MatchingIconOffer({ colorTheme, onAccept }: MatchingIconOfferPro
   return (
     <Animated.View entering={FadeIn.duration(duration.normal)} style={styles.offer}>
       <AppMark name={colorTheme} size={44} />
-      <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.question}>
+      <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.question}>
         {t('appearance.matchingIcon.question')}
       </Text>
       <Button

@@ -16,7 +16,7 @@ import { ScrollBody } from '../../components/ScreenParts';
 import { Text } from '../../components/Text';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
-import { CONTENT_COLUMN, createStyles, spacing } from '../../theme';
+import { CONTENT_COLUMN, createStyles, LIMITED_FONT_SCALE, spacing } from '../../theme';
 
 const PROBLEM_ICONS: Record<StartProblem, IconName> = {
   keyStoreUnavailable: 'lock-closed-outline',
@@ -45,7 +45,7 @@ function ProblemSummary({ error, onRetry }: RecoveryScreenProps): ReactElement {
   return (
     <View style={styles.summary}>
       <IconTile icon={PROBLEM_ICONS[problem]} tone="warning" size={64} />
-      <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+      <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {t(`backups.recovery.problems.${problem}.title`)}
       </Text>
       <Text color="textSecondary">{t(`backups.recovery.problems.${problem}.message`)}</Text>

@@ -40,9 +40,10 @@ export function useExportImport(applyExport: ApplyExport, onBusyChange: (isBusy:
   }, [selection, logger]);
 
   function showError(cause: unknown): void {
-    logger.logError('importData', cause);
-    if (!(cause instanceof FileFormatError))
+    if (!(cause instanceof FileFormatError)) {
+      logger.logError('importData', cause);
       return setError({ field: 'file', message: describeError(localizer, cause) });
+    }
     const message = localizer.t(`backups.transfer.errors.${cause.problem}`);
     setError({ field: cause.problem === 'wrongPassphrase' ? 'passphrase' : 'file', message });
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from './Avatar';
 import { describeCountdown } from './describeBirthday';
+import { Avatar } from '../../components/Avatar';
 import { RingCard } from '../../components/reminder/RingCard';
 import type { UpcomingBirthday } from '../../domain/birthday/upcomingBirthdays';
 import { computeProgress } from '../../domain/reminder';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Avatar } from './Avatar';
 import { useBirthdayCandidates } from './useBirthdayCandidates';
 import { importBirthdays } from '../../commands/birthdays/importBirthdays';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { CardRow } from '../../components/CardRow';
 import { CheckMark } from '../../components/Checkbox';

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from './Avatar';
 import { listBirthdayFacts } from './describeBirthday';
+import { Avatar } from '../../components/Avatar';
 import { CardRow } from '../../components/CardRow';
 import { Text } from '../../components/Text';
 import type { UpcomingBirthday } from '../../domain/birthday/upcomingBirthdays';
 import { useToday } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useOpenReminder } from '../../hooks/useOpenReminder';
+import { LIMITED_FONT_SCALE } from '../../theme';
 
 interface BirthdayRowProps {
   birthday: UpcomingBirthday;
@@ -34,10 +35,10 @@ export function BirthdayRow({ birthday, searchTerms }: BirthdayRowProps): ReactE
       trailing={
         age !== null && (
           <View style={styles.age}>
-            <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <Text variant="small" color="textSecondary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               {t('birthdays.turns')}
             </Text>
-            <Text variant="heading" maxFontSizeMultiplier={1.3} style={styles.number}>
+            <Text variant="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.number}>
               {age}
             </Text>
           </View>

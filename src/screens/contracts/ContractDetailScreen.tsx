@@ -49,7 +49,7 @@ export function ContractDetailScreen({ route, navigation }: ScreenProps<'Contrac
       <ReadOnlyBanner />
       <DeadlineCard reminder={reminder} status={status} />
       {reminder.state === 'active' && <DecisionRows reminder={reminder} status={status} />}
-      <Timeline reminder={reminder} />
+      <Timeline reminder={reminder} status={status} />
       <TermRows reminder={reminder} status={status} />
       <NotesSection notes={reminder.notes} />
       <AttachmentSection reminderId={reminderId} />

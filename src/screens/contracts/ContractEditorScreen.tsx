@@ -37,16 +37,16 @@ export function ContractEditorScreen(props: ScreenProps<'ContractEditor'>): Reac
       <CostSection {...form} />
       <ProviderSection {...form} />
       <Section title={t('editor.notification')}>
+        <NotifyTimeField
+          value={draft.notifyTime}
+          onChange={(notifyTime) => changeDraft({ notifyTime })}
+          {...getExpansion('notifyTime')}
+        />
         <LeadDaysField
           label={t('editor.earlyNotice')}
           value={draft.leadDays}
           onChange={(leadDays) => changeDraft({ leadDays })}
           {...getExpansion('leadDays')}
-        />
-        <NotifyTimeField
-          value={draft.notifyTime}
-          onChange={(notifyTime) => changeDraft({ notifyTime })}
-          {...getExpansion('notifyTime')}
         />
       </Section>
       <Section title={t('editor.details')}>

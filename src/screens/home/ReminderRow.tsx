@@ -14,6 +14,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useOpenReminder } from '../../hooks/useOpenReminder';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { describeOccasion, describeTiming } from '../../i18n/describeReminder';
+import { joinNumberAndWord } from '../../i18n/joinNumberAndWord';
 import { spacing, useTheme } from '../../theme';
 
 interface ReminderRowProps {
@@ -65,7 +66,7 @@ function RowContent({ reminder, dueDate, searchTerms, actions, isPressIgnored }:
           <Text variant="caption" color={isLate ? 'danger' : 'textSecondary'} style={isLate && styles.late}>
             {timing}
           </Text>
-          {` · ${facts}`}
+          {` · ${joinNumberAndWord(facts)}`}
         </>
       }
       trailing={

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
 import type { UnlockMethod } from '../../services/authenticator/authenticator';
-import { CONTENT_COLUMN, createStyles, radius, spacing, useTheme } from '../../theme';
+import { CONTENT_COLUMN, createStyles, LIMITED_FONT_SCALE, radius, spacing, useTheme } from '../../theme';
 
 const METHOD_ICONS: Record<UnlockMethod, IconName> = {
   face: 'scan-outline',
@@ -46,7 +46,7 @@ export function LockScreen(): ReactElement {
             <Icon name="lock-closed" size={20} color={colors.onInverse} />
           </View>
         </View>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.centered}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.centered}>
           {t('lock.title')}
         </Text>
         <Text color="textSecondary" style={[styles.centered, styles.message]}>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { type IconName } from '../../components/Icon';
+import { StatusCard } from '../../components/StatusCard';
 import { useAppState, useToday } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import type { DeliveryHealth } from '../../store/notificationState';
-import { radius, spacing, useTheme, type ToneName } from '../../theme';
+import { type ToneName } from '../../theme';
 
 const APPEARANCES: Record<DeliveryHealth, { icon: IconName; tone: ToneName }> = {
   working: { icon: 'checkmark-circle', tone: 'brand' },
@@ -29,21 +28,5 @@ function useDetails(health: DeliveryHealth): string {
 export function DeliveryCard({ health }: { health: DeliveryHealth }): ReactElement {
   const { t } = useLocalizer();
   const details = useDetails(health);
-  const { icon, tone } = APPEARANCES[health];
-  const { background, text: color } = useTheme().colors.tones[tone];
-  return (
-    <View style={[styles.card, { backgroundColor: background }]}>
-      <Icon name={icon} size={32} color={color} />
-      <Text variant="heading" role="heading" maxFontSizeMultiplier={1.3} style={{ color }}>
-        {t(`notifications.health.${health}`)}
-      </Text>
-      <Text variant="caption" style={{ color }}>
-        {details}
-      </Text>
-    </View>
-  );
+  return <StatusCard {...APPEARANCES[health]} title={t(`notifications.health.${health}`)} message={details} />;
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.xl, borderRadius: radius.card },
-});

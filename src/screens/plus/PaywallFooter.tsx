@@ -9,7 +9,7 @@ import type { IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { Product } from '../../domain/plus';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { layout, type ToneName } from '../../theme';
+import { layout, LIMITED_FONT_SCALE, type ToneName } from '../../theme';
 
 const NOTICE_STYLES: Record<PaywallNotice | 'unavailable', { icon: IconName; tone: ToneName }> = {
   unavailable: { icon: 'cloud-offline-outline', tone: 'warning' },
@@ -42,7 +42,7 @@ function PurchaseButton({ paywall, product }: { paywall: Paywall; product: Produ
         disabled={paywall.runningRequest === 'restore'}
         onPress={() => paywall.startPurchase(product)}
       />
-      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.terms}>
+      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.terms}>
         {trialDays ? t('plus.trial.terms', { count: trialDays, priceTerms }) : priceTerms}
       </Text>
     </>

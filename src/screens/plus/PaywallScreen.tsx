@@ -20,7 +20,7 @@ import { useAppState } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useShowToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
-import { layout, spacing } from '../../theme';
+import { layout, LIMITED_FONT_SCALE, spacing } from '../../theme';
 
 type PaywallProps = ScreenProps<'Paywall'>;
 
@@ -30,7 +30,7 @@ function PaywallHeader(): ReactElement {
     <View style={styles.header}>
       <AppMark size={56} />
       <View style={styles.headerTexts}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t('plus.title')}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -7,7 +7,7 @@ import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { computeYearlySavingPercent, type Product, type ProductId } from '../../domain/plus';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, LIMITED_FONT_SCALE, radius, spacing } from '../../theme';
 
 interface PlanPickerProps {
   products: readonly Product[];
@@ -46,7 +46,7 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
                 {summary}
               </Text>
             </View>
-            <Text variant="button" maxFontSizeMultiplier={1.3}>
+            <Text variant="button" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               {displayPrice}
             </Text>
           </Pressable>

@@ -8,6 +8,7 @@ import { useToday } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { describeRepeatPhrase } from '../../i18n/describeSchedule';
 import { i18n } from '../../i18n/i18n';
+import { joinNumberAndWord } from '../../i18n/joinNumberAndWord';
 import { createStyles, spacing } from '../../theme';
 
 function SentenceValue({ onPress, children }: { onPress: () => void; children?: ReactNode }): ReactElement {
@@ -34,7 +35,7 @@ export function SummarySentence({ draft, preview, isNew, getExpansion }: EditorP
 
   const values = {
     repeat: describeRepeatPhrase(localizer, schedule),
-    date: formatDate(preview.nextDue, 'dayMonth', today),
+    date: joinNumberAndWord(formatDate(preview.nextDue, 'dayMonth', today)),
     time: formatTime(draft.notifyTime),
     dueLabel: t(isNew ? 'editor.sentence.firstDue' : 'editor.sentence.nextDue'),
   };

@@ -22,6 +22,7 @@ import {
 import { useToday } from '../../hooks/useAppState';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { capitalizeText, describeLimits, describeRepeat } from '../../i18n/describeSchedule';
+import { joinNumberAndWord } from '../../i18n/joinNumberAndWord';
 import type { Localizer } from '../../i18n/localizer';
 
 const PREVIEW_DATE_COUNT = 3;
@@ -33,7 +34,7 @@ function describePreview(
 ): string | undefined {
   const dates = listUpcomingDates(schedule, nextDue, PREVIEW_DATE_COUNT);
   if (schedule.scheduleType === 'once') return undefined;
-  const dateList = dates.map((date) => formatDate(date, 'dayMonth', today)).join(', ');
+  const dateList = dates.map((date) => joinNumberAndWord(formatDate(date, 'dayMonth', today))).join(', ');
   return t(isFixedSchedule(schedule) ? 'editor.previewFixed' : 'editor.previewCompletion', { dates: dateList });
 }
 

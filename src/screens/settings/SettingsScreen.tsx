@@ -39,6 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           icon="language-outline"
           label={t('settings.language')}
           value={t(`settings.languages.${settings.language}`)}
+          hasChevron
           {...getExpansion('language')}
         >
           <SegmentedControl

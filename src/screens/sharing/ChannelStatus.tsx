@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { StatusCard } from './StatusCard';
 import { describeLastSync, describeSyncProblem, STATUS_STYLES } from './syncStatus';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { StatusCard } from '../../components/StatusCard';
 import { useCommand } from '../../hooks/useCommand';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChannelStatus } from './ChannelStatus';
-import { FeatureRow } from './FeatureRow';
-import { StatusCard } from './StatusCard';
 import { useRequest } from './useRequest';
 import { useConfirmation } from './useSharingActions';
 import { PlusBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { FeatureRow } from '../../components/FeatureRow';
 import { SwitchRow } from '../../components/FieldRow';
 import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
+import { StatusCard } from '../../components/StatusCard';
 import { CLOUD_CHANNEL_ID } from '../../domain/sharing/channel';
 import { useAppState } from '../../hooks/useAppState';
 import { useCommand } from '../../hooks/useCommand';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FeatureRow } from './FeatureRow';
 import { Button } from '../../components/Button';
+import { FeatureRow } from '../../components/FeatureRow';
 import { StackScreen } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AvatarStack } from './Avatar';
+import { AvatarStack } from './AvatarStack';
 import { MemberNameForm } from './MemberNameForm';
 import { useRequest } from './useRequest';
 import { useShowHome } from './useSharingActions';
@@ -12,7 +12,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useShowToast } from '../../hooks/useToast';
 import { getListName } from '../../i18n/recordNames';
 import { joinList, type InvitationPreview } from '../../sync/joinList';
-import { createStyles, layout, radius, spacing, useTheme } from '../../theme';
+import { createStyles, layout, LIMITED_FONT_SCALE, radius, spacing, useTheme } from '../../theme';
 
 const MAX_PREVIEW_TITLES = 3;
 
@@ -42,7 +42,7 @@ export function JoinForm({ preview }: { preview: InvitationPreview }): ReactElem
         <Text color="textSecondary" style={styles.invitedBy}>
           {ownerName ? t('sharing.join.invitedBy', { name: ownerName }) : t('sharing.join.invited')}
         </Text>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.title}>
           {getListName(localizer, listChange.record)}
         </Text>
       </View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from './Avatar';
 import { useRequest } from './useRequest';
 import { useConfirmation } from './useSharingActions';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { Share } from '../../domain/sharing/channel';
@@ -36,7 +36,7 @@ export function MemberRow({ shareId, share, member }: MemberRowProps): ReactElem
 
   return (
     <View style={styles.row}>
-      <Avatar name={name} index={share.members.indexOf(member)} />
+      <Avatar name={name} />
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant="row">

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FeatureRow } from './FeatureRow';
 import { MemberNameForm } from './MemberNameForm';
 import { useRequest } from './useRequest';
 import { PlusBadge } from '../../components/Badge';
+import { FeatureRow } from '../../components/FeatureRow';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { StackScreen } from '../../components/StackScreen';
@@ -14,7 +14,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { usePlusGate } from '../../hooks/usePlusGate';
 import { getListName } from '../../i18n/recordNames';
 import { startSharing } from '../../sync/shareList';
-import { spacing, useTheme } from '../../theme';
+import { LIMITED_FONT_SCALE, spacing, useTheme } from '../../theme';
 
 interface StartSharingProps {
   list: List;
@@ -39,7 +39,7 @@ export function StartSharing({ list, onShared }: StartSharingProps): ReactElemen
         <ProgressRing progress={0.72} size={96} strokeWidth={9} color={colors.labels[list.color]}>
           <Icon name="people-outline" size={38} />
         </ProgressRing>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.title}>
           {t('sharing.start.title', { name: getListName(localizer, list) })}
         </Text>
         {access !== 'available' && <PlusBadge />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AvatarStack } from './Avatar';
+import { AvatarStack } from './AvatarStack';
 import { describeLastSync, describeSyncProblem, STATUS_STYLES } from './syncStatus';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { DetailPartProps } from './detailProps';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { buildTimeline, type ContractReminder } from '../../../domain/contract/contractStatus';
+import { buildTimeline, isDeadlineSoon } from '../../../domain/contract/contractStatus';
 import { useToday } from '../../../hooks/useAppState';
 import { useLocalizer } from '../../../hooks/useLocalizer';
-import { createStyles, radius, spacing } from '../../../theme';
+import { createStyles, radius, spacing, useTheme } from '../../../theme';
 
 const MARKER_SIZE = 16;
 
-export function Timeline({ reminder }: { reminder: ContractReminder }): ReactElement {
+export function Timeline({ reminder, status }: DetailPartProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { t, formatDate } = useLocalizer();
   const today = useToday();
   const milestones = buildTimeline(reminder, today);
+  const deadlineColor = status.phase === 'running' && isDeadlineSoon(reminder, status, today) ? 'danger' : 'text';
   const todayIndex = milestones.findIndex(({ kind }) => kind === 'today');
 
   return (
@@ -28,7 +31,7 @@ export function Timeline({ reminder }: { reminder: ContractReminder }): ReactEle
                 styles.marker,
                 index < todayIndex && styles.elapsedMarker,
                 kind === 'today' && styles.todayMarker,
-                kind === 'deadline' && styles.deadlineMarker,
+                kind === 'deadline' && [styles.deadlineMarker, { borderColor: colors[deadlineColor] }],
               ]}
             />
             <View
@@ -43,7 +46,7 @@ export function Timeline({ reminder }: { reminder: ContractReminder }): ReactEle
             <Text variant={kind === 'deadline' ? 'button' : 'body'} style={styles.shrink}>
               {t(`contracts.detail.milestones.${kind}`)}
             </Text>
-            <Text variant="label" color={kind === 'deadline' ? 'danger' : 'textSecondary'}>
+            <Text variant="label" color={kind === 'deadline' ? deadlineColor : 'textSecondary'}>
               {formatDate(date, 'dayMonthYear')}
             </Text>
           </View>
@@ -68,7 +71,7 @@ const useStyles = createStyles((colors) => ({
   },
   elapsedMarker: { borderColor: colors.ring, backgroundColor: colors.ring },
   todayMarker: { borderColor: colors.text, backgroundColor: colors.brand },
-  deadlineMarker: { borderWidth: 5, borderColor: colors.danger },
+  deadlineMarker: { borderWidth: 5 },
   texts: {
     flex: 1,
     flexDirection: 'row',

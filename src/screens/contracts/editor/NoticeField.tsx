@@ -56,7 +56,7 @@ export function NoticeField({ draft: { notice }, changeDraft, getError, getExpan
       />
       <Stepper
         label={t('contracts.editor.noticeLength')}
-        description={description}
+        description={t(`contracts.units.${unit}`)}
         value={count}
         minimum={0}
         maximum={MAX_NOTICE_COUNTS[unit]}

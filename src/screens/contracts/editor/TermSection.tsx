@@ -50,7 +50,7 @@ function MonthsField({ form, field, hint }: MonthsFieldProps): ReactElement {
       />
       <Stepper
         label={t('contracts.editor.inMonths', { label })}
-        description={description}
+        description={t('contracts.units.months')}
         value={value ?? 0}
         minimum={minimum}
         maximum={maximum}

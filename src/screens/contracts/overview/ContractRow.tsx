@@ -10,6 +10,7 @@ import { useToday } from '../../../hooks/useAppState';
 import { useLocalizer } from '../../../hooks/useLocalizer';
 import { useOpenReminder } from '../../../hooks/useOpenReminder';
 import { formatMoney } from '../../../i18n/describeContract';
+import { joinNumberAndWord } from '../../../i18n/joinNumberAndWord';
 import { useContractStyle } from '../useContractStyle';
 
 function StatusLine({ entry: { reminder, status, group } }: { entry: ContractEntry }): ReactElement | string {
@@ -21,7 +22,9 @@ function StatusLine({ entry: { reminder, status, group } }: { entry: ContractEnt
 
   const { cancellationDay } = status.deadline;
   if (group !== 'soon')
-    return t('contracts.row.cancelBy', { date: formatDate(cancellationDay, 'dayShortMonth', today) });
+    return t('contracts.row.cancelBy', {
+      date: joinNumberAndWord(formatDate(cancellationDay, 'dayShortMonth', today)),
+    });
   const count = countDaysBetween(today, cancellationDay);
   return (
     <>

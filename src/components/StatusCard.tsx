@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { layout, radius, spacing, useTheme, type ToneName } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { layout, LIMITED_FONT_SCALE, radius, spacing, useTheme, type ToneName } from '../theme';
 
 interface StatusCardProps {
   icon: IconName;
@@ -35,7 +35,13 @@ export function StatusCard({
           <Icon name={icon} size={24} color={color} />
         </View>
         <View style={styles.texts}>
-          <Text variant="subheading" aria-live="polite" style={{ color }}>
+          <Text
+            variant="subheading"
+            role="heading"
+            aria-live="polite"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={{ color }}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && (

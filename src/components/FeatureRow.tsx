@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
-import { spacing, type ToneName } from '../../theme';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { spacing, type ToneName } from '../theme';
 
 interface FeatureRowProps {
   icon: IconName;
@@ -15,10 +15,10 @@ interface FeatureRowProps {
 
 export function FeatureRow({ icon, tone, title, hint }: FeatureRowProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+    <View accessible style={styles.row}>
+      <IconTile icon={icon} tone={tone} size={44} />
       <View style={styles.texts}>
-        <Text variant="row">{title}</Text>
+        <Text variant="subheading">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {hint}
         </Text>
@@ -29,5 +29,5 @@ export function FeatureRow({ icon, tone, title, hint }: FeatureRowProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg, paddingVertical: spacing.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xxs },
 });
