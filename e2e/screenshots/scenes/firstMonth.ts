@@ -32,7 +32,7 @@ export const scenes: Scene[] = [
       await tap(t('detail.doneOnLabel', { date: '' }));
       await capture('6-done-on');
       await tap(t('dates.yesterday'));
-      await tap(t('detail.doneShort'));
+      await page.getByRole('button', { name: t('detail.doneShort'), exact: true }).click();
       await capture('7-history');
       await tap(t('common.back'));
       await setDate(page, '2027-02-11');
