@@ -11,7 +11,7 @@ export interface Repository<Row> {
   deleteAll: (session: SqlSession, ids: readonly string[]) => Promise<void>;
 }
 
-function getJsonExpression({ name, dataType }: SQLiteColumn): string {
+function getJsonExpression({ name, dataType }: Pick<SQLiteColumn, 'name' | 'dataType'>): string {
   if (dataType === 'boolean') return `json(iif("${name}", 'true', 'false'))`;
   return dataType === 'json' ? `json("${name}")` : `"${name}"`;
 }

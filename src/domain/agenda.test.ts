@@ -1,5 +1,5 @@
-import { buildReminder, TODAY } from '../../test/builders';
 import { buildAgenda, buildSearchAgenda, countDueReminders } from './agenda';
+import { buildReminder, TODAY } from '../../test/builders';
 
 function findSection(agenda) {
   return Object.keys(agenda).find((section) => agenda[section].length > 0);

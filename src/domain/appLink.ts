@@ -1,6 +1,5 @@
 import { MAX_TITLE_LENGTH } from './reminder';
 
-export const HOME_URL = 'rondo://home';
 export const ADD_URL = 'rondo://add';
 
 export type AppLink =

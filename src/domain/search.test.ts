@@ -1,5 +1,5 @@
-import { buildReminder } from '../../test/builders';
 import { parseSearchTerms, searchReminders, splitByMatches } from './search';
+import { buildReminder } from '../../test/builders';
 
 const CATEGORY_NAMES = new Map([['category-garden', 'Garten']]);
 const reminder = buildReminder({ title: 'Gießkanne füllen', notes: 'Beim Café', categoryId: 'category-garden' });

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createEmitter } from './emitter';
 import type { QueuedAction } from '../../src/domain/queuedAction';
 import type { ActionQueue } from '../../src/services/actionQueue/actionQueue';
-import { createEmitter } from '../../src/services/emitter';
 
 export interface FakeActionQueue extends ActionQueue {
   state: StoreApi<{ actions: QueuedAction[] }>;

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/services/emitter';
+import { createEmitter } from './emitter';
 import type { Lifecycle, LifecycleState } from '../../src/services/lifecycle/lifecycle';
 
 export interface FakeLifecycle extends Lifecycle {

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createEmitter } from './emitter';
 import { MAX_PENDING_NOTIFICATIONS } from '../../src/domain/notifications';
 import type { ActionQueue } from '../../src/services/actionQueue/actionQueue';
 import { getToday, type Clock } from '../../src/services/clock/clock';
-import { createEmitter } from '../../src/services/emitter';
 import type {
   FireTime,
   NotificationPayload,

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/services/emitter';
+import { createEmitter } from './emitter';
 import type { CoverOptions, PrivacyCover } from '../../src/services/privacyCover/privacyCover';
 
 export interface FakePrivacyCover extends PrivacyCover {

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/services/emitter';
+import { createEmitter } from './emitter';
 import type { QuickActions } from '../../src/services/quickActions/quickActions';
 
 export interface FakeQuickActions extends QuickActions {

@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { createEmitter } from './emitter';
 import type { Confirmation, Dialogs } from '../../src/services/dialogs/dialogs';
-import { createEmitter } from '../../src/services/emitter';
 import type { FilePicker, PickResult } from '../../src/services/filePicker/filePicker';
 import type { Links } from '../../src/services/links/links';
 import type { SharedFile, ShareSheet } from '../../src/services/shareSheet/shareSheet';

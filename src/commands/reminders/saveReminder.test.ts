@@ -1,7 +1,7 @@
-import { launchTestApp, startTestApp } from '../../../test/testApp';
-import { getEditDraft } from '../../domain/reminder';
 import { completeReminder } from './completeReminder';
 import { editReminder } from './saveReminder';
+import { launchTestApp, startTestApp } from '../../../test/testApp';
+import { getEditDraft } from '../../domain/reminder';
 
 test('a reminder is identical after a relaunch, whatever characters it holds', async () => {
   const app = await startTestApp();

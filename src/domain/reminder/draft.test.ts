@@ -1,5 +1,5 @@
-import { buildDraft, buildReminder } from '../../../test/builders';
 import { validateDraft } from './draft';
+import { buildDraft, buildReminder } from '../../../test/builders';
 
 test.each([
   [{ title: '   ' }, { title: 'titleMissing' }],

@@ -61,5 +61,4 @@ export const reminderSchema = z.extend(recordVersionSchema, {
 
 export type ReminderDraft = z.infer<typeof reminderDraftSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
-export type ReminderKind = Reminder['kind'];
 export type ReminderState = Reminder['state'];

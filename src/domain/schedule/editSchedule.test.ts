@@ -1,5 +1,5 @@
-import { buildSchedule, TODAY } from '../../../test/builders';
 import { changeFirstDate, changeSchedule } from './editSchedule';
+import { buildSchedule, TODAY } from '../../../test/builders';
 
 const everyOtherMonday = changeSchedule(buildSchedule(), { scheduleType: 'everyOtherWeekday' }, TODAY);
 

@@ -1,6 +1,6 @@
-import { buildSchedule } from '../../../test/builders';
 import { computeFirstDue, computeNextDue, computeResumedDue, listUpcomingDates } from './nextDue';
 import type { Schedule } from './schedule';
+import { buildSchedule } from '../../../test/builders';
 
 function completeOn(doneOn: string, fields: Partial<Schedule>) {
   const schedule = buildSchedule(fields);

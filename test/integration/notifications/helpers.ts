@@ -1,3 +1,5 @@
+import { addDays } from '../../../src/domain/localDate';
+import { TODAY } from '../../builders';
 import type { FakeNotification } from '../../fakes/fakeNotifier';
 import { launchTestApp, type TestApp } from '../../testApp';
 
@@ -37,4 +39,14 @@ export function listDelivered({ services }: TestApp): FakeNotification[] {
 
 export function resetCallCounts({ services }: TestApp) {
   services.notifier.state.setState({ scheduleCallCount: 0, cancelCallCount: 0 });
+}
+
+export const NO_SUMMARY = { settings: { overdueSummary: false } };
+export const SHOWN_TITLES = { settings: { lockScreenGeneric: false } };
+
+export async function addSuccessiveOneOffs(app: TestApp, count: number) {
+  for (let index = 0; index < count; index += 1) {
+    await app.addReminder({ schedule: { scheduleType: 'once', anchorDate: addDays(TODAY, index) } });
+  }
+  await app.refresh();
 }

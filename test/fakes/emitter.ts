@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './unsubscribe';
+import type { Unsubscribe } from '../../src/services/unsubscribe';
 
 export interface Emitter<T> {
   subscribe: (listener: (event: T) => void) => Unsubscribe;
