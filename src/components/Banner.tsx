@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
-  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  // The texts wrap beside a short action; only a long action moves to a second line.
+  texts: { flexGrow: 1, flexBasis: '55%', paddingVertical: spacing.sm },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,9 @@ import { layout, spacing } from '../theme';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './ChipGroup';
 
+/** Leaves part of the next chip visible beside a long name. */
+const MAX_CHIP_WIDTH_RATIO = 0.65;
+
 /** A single choice as one scrolling line of chips above a `SectionCardList`. It keeps the chosen chip in view. */
 export function FilterChips<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
@@ -33,7 +36,11 @@ export function FilterChips<T>({ label, options, value, onChange }: ChoiceProps<
       contentContainerStyle={styles.chips}
     >
       {options.map(({ value: optionValue, ...chipProps }) => (
-        <View key={String(optionValue)} onLayout={(event) => recordChipCenter(optionValue, event)}>
+        <View
+          key={String(optionValue)}
+          onLayout={(event) => recordChipCenter(optionValue, event)}
+          style={{ maxWidth: visibleWidth * MAX_CHIP_WIDTH_RATIO }}
+        >
           <Chip
             role="radio"
             surface="page"
