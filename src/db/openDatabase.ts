@@ -8,6 +8,8 @@ import { KEY_LENGTH_BYTES } from '../services/cipher/cipher';
 import type { SqlConnection } from '../services/databaseStorage/databaseStorage';
 import type { Services } from '../services/services';
 
+const PAGE_CACHE_KIB = 64 * 1024;
+
 export const DATABASE_NAME = 'rondo.db';
 export const DATABASE_KEY_NAME = 'databaseKey';
 
@@ -66,6 +68,8 @@ async function openDatabase(
     await checkConnection?.(connection);
     await migrateDatabase(connection);
     await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    // Every page that misses the cache is decrypted again. The cache grows only as far as pages are read.
+    await connection.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     return createAppDatabase(connection);
   } catch (error) {
     await connection.close();

@@ -92,11 +92,11 @@ const SHARE_CONDITIONS: Partial<Record<TableName, ScopeConditions>> = {
   },
 };
 
-const ENTRY_JOIN = `LEFT JOIN syncEntries entry ON entry.id = (SELECT channelId FROM scope) || '/' || record.id`;
-
 function buildTableQueries(tableName: TableName, { includes, retains }: ScopeConditions): string[] {
   return [
-    `SELECT '${tableName}' AS tableName, record.id AS id, FALSE AS isRemoved FROM ${tableName} record ${ENTRY_JOIN}
+    `SELECT '${tableName}' AS tableName, record.id AS id, FALSE AS isRemoved FROM ${tableName} record
+      LEFT JOIN syncEntries entry ON entry.channelId = (SELECT channelId FROM scope)
+        AND entry.tableName = '${tableName}' AND entry.recordId = record.id
       WHERE ${includes} AND entry.localVersion IS NOT record.updatedAt || ':' || record.deviceId`,
     `SELECT tableName, recordId, TRUE FROM syncEntries entry
       WHERE channelId = (SELECT channelId FROM scope) AND tableName = '${tableName}' AND localVersion IS NOT NULL
@@ -116,7 +116,8 @@ const SHARE_DIFFERENCE_SQL = buildDifferenceSql(
 const CLOUD_DIFFERENCE_SQL = buildDifferenceSql([
   ...TABLE_NAMES.flatMap((tableName) => buildTableQueries(tableName, { includes: 'TRUE', retains: 'TRUE' })),
   // A deleted built-in category, or a deletion from before sync was turned on.
-  `SELECT record.tableName, record.id, TRUE FROM tombstones record ${ENTRY_JOIN} WHERE entry.id IS NULL`,
+  `SELECT record.tableName, record.id, TRUE FROM tombstones record
+    WHERE NOT EXISTS (SELECT 1 FROM syncEntries WHERE id = (SELECT channelId FROM scope) || '/' || record.id)`,
 ]);
 
 export interface RecordDifference {

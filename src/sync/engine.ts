@@ -16,8 +16,8 @@ import type { Channel } from '../domain/sharing/channel';
 import type { Envelope } from '../domain/sharing/protocol';
 import { isAccessDenied, TransportError } from '../domain/sharing/transportError';
 
-/** A pull commits once it holds this many changes, which bounds memory and the time that the database is locked. */
-const CHANGES_PER_TRANSACTION = 5_000;
+/** A pull first commits at this many changes. Each commit scans the tables, so the size doubles to keep a pull linear. */
+const FIRST_COMMIT_SIZE = 5_000;
 
 const mutexesByContext = new WeakMap<AppContext, Map<string, Mutex>>();
 
@@ -88,6 +88,7 @@ function commitPull(context: AppContext, channelId: string, pulled: PulledChange
 async function pullChanges(context: AppContext, channelId: string, transport: Transport): Promise<void> {
   const cursor = getChannelState(context, channelId)?.cursor ?? null;
   let pulled: PulledChanges = { messages: [], envelopeCount: 0, cursor };
+  let commitSize = FIRST_COMMIT_SIZE;
   for (let hasMore = true; hasMore;) {
     const page = await transport.pullChanges(pulled.cursor);
     if (page.hasMore && page.cursor === pulled.cursor) throw new TransportError('serverError');
@@ -95,8 +96,9 @@ async function pullChanges(context: AppContext, channelId: string, transport: Tr
     pulled.messages.push(...(await openEnvelopes(context, transport.codec, page.changes)));
     pulled.envelopeCount += page.changes.length;
     pulled.cursor = page.cursor;
-    if (hasMore && pulled.envelopeCount < CHANGES_PER_TRANSACTION) continue;
+    if (hasMore && pulled.envelopeCount < commitSize) continue;
     await commitPull(context, channelId, pulled);
+    commitSize *= 2;
     pulled = { messages: [], envelopeCount: 0, cursor: page.cursor };
   }
 }

@@ -33,5 +33,9 @@ export const syncEntries = sqliteTable(
     uploadOrder: integer().notNull(),
     change: text({ mode: 'json' }).$type<Change>().notNull(),
   },
-  (table) => [index('syncEntriesByStatus').on(table.channelId, table.status, table.uploadOrder)],
+  (table) => [
+    index('syncEntriesByStatus').on(table.channelId, table.status, table.uploadOrder),
+    // Covers the comparison with the record tables, which then reads no `change`.
+    index('syncEntriesByRecord').on(table.channelId, table.tableName, table.recordId, table.localVersion),
+  ],
 );

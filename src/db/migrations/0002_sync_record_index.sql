@@ -1,0 +1,1 @@
+CREATE INDEX `syncEntriesByRecord` ON `syncEntries` (`channelId`,`tableName`,`recordId`,`localVersion`);
