@@ -5,10 +5,13 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+const NON_ASCII = /[\u0080-\uffff]/;
+
 /** Removes case and accents. `ß` becomes `ss`, so the result can be longer than `text`. */
 export function foldText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ß/g, 'ss');
