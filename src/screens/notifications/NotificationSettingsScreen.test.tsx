@@ -105,3 +105,22 @@ test('tapping a notification opens its reminder', async () => {
 
   expect(await screen.findByRole('button', { name: 'Mark as done' })).toBeOnTheScreen();
 });
+
+test('Home asks for exact alarms once a reminder depends on them', async () => {
+  await renderHome({ hasExactAlarmPermission: false });
+
+  expect(screen.getByText(/or they can be an hour late/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-01-18', 0],
+  ['2027-07-01', 1],
+])('with the next notification on %s, Home shows %i hibernation warnings', async (anchorDate, expectedCount) => {
+  const app = await startTestApp();
+  app.services.notifier.state.setState({ isExemptFromHibernation: false });
+  await app.addReminder({ schedule: { anchorDate } });
+
+  await renderScreens(app);
+
+  expect(screen.queryAllByText(/Pause app activity if unused/)).toHaveLength(expectedCount);
+});
