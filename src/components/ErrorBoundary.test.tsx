@@ -1,11 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { ErrorBoundary } from './ErrorBoundary';
+import { Text } from './Text';
 import { createTestServices } from '../../test/testApp';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { LocalizerProvider } from '../hooks/useLocalizer';
 import { getLocalizer } from '../i18n/localizer';
-import { ErrorBoundary } from './ErrorBoundary';
-import { Text } from './Text';
 
 test('a render error offers a way back that remounts the content', async () => {
   const { logger, localeSource } = await createTestServices();

@@ -1,10 +1,10 @@
-import { buildSchedule, TODAY } from '../../test/builders';
-import { DEFAULT_SETTINGS } from '../domain/settings';
 import { de } from './de';
 import { listWeekdays } from './describeDate';
 import { describeSchedule } from './describeSchedule';
 import { en } from './en';
 import { getLocalizer } from './localizer';
+import { buildSchedule, TODAY } from '../../test/builders';
+import { DEFAULT_SETTINGS } from '../domain/settings';
 
 function createLocalizer(localeFields = {}) {
   const deviceLocale = {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { EditorPartProps } from './editorFields';
 import { Text } from '../../components/Text';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
-import type { EditorPartProps } from './editorFields';
 
 /** Says so when a new reminder is due today at a time that has passed, because no notification will fire. */
 export function PassedTimeHint({ draft, preview, isNew }: EditorPartProps): ReactElement | null {
