@@ -68,7 +68,7 @@ test('swiping a row to the right completes it', async () => {
 
   await swipeRow(page, /^Descale the kettle/, 160);
 
-  assert.equal(await page.getByRole('alert').textContent(), 'Done. Next on 22 February');
+  assert.equal(await page.getByRole('alert').textContent(), 'Done. Next on 22\u00A0February');
 });
 
 test('swiping a row to the left offers Pause', async () => {
